@@ -1,0 +1,4 @@
+export interface SecureRandom {
+  generateUuid(): string;
+  generateUint32(): number;
+}
