@@ -1,0 +1,62 @@
+import type { Database as Connection, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
+
+import type { Database, SqlValue } from '../../src/services/Database';
+
+export interface SqliteDatabase extends Database {
+  /** The raw database file, free pages included. */
+  exportBytes(): Uint8Array;
+}
+
+interface SqliteDatabaseOptions {
+  initialBytes?: Uint8Array;
+  /** Awaited after each script or statement that leaves no transaction open. */
+  onCommit?: () => Promise<void>;
+}
+
+let databaseCount = 0;
+
+/** SQLite on one file of the in-memory file system of `sqlite3`, which outlives a connection. */
+export function createSqliteDatabase(
+  sqlite3: Sqlite3Static,
+  { initialBytes, onCommit }: SqliteDatabaseOptions,
+): SqliteDatabase {
+  databaseCount += 1;
+  const filePath = `/database-${databaseCount}.sqlite`;
+  let connection: Connection | null = null;
+
+  if (initialBytes) {
+    // sqlite-wasm rejects subclasses of Uint8Array, such as Node's Buffer.
+    sqlite3.capi.sqlite3_js_posix_create_file(filePath, new Uint8Array(initialBytes));
+  }
+
+  function getConnection(): Connection {
+    if (!connection) {
+      throw new Error('openConnection has not been called');
+    }
+    return connection;
+  }
+
+  async function executeSql(sql: string, parameters?: readonly SqlValue[]): Promise<number> {
+    const changedRowCount = getConnection().exec(sql, { bind: parameters }).changes();
+    if (sqlite3.capi.sqlite3_get_autocommit(getConnection())) {
+      await onCommit?.();
+    }
+    return changedRowCount;
+  }
+
+  return {
+    async openConnection() {
+      connection?.close();
+      connection = new sqlite3.oo1.DB(filePath, 'c');
+    },
+    async executeScript(sql) {
+      await executeSql(sql);
+    },
+    runStatement: executeSql,
+    async queryRows<Row>(sql: string, parameters?: readonly SqlValue[]) {
+      // sqlite-wasm's rows have no prototype, whereas the phone's are plain objects.
+      return Array.from(getConnection().selectObjects(sql, parameters), row => ({ ...row }) as Row);
+    },
+    exportBytes: () => sqlite3.capi.sqlite3_js_db_export(getConnection()),
+  };
+}

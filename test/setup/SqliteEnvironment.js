@@ -1,0 +1,12 @@
+const { testEnvironment } = require('@react-native/jest-preset');
+
+const ReactNativeEnvironment = require(testEnvironment);
+
+/** Loads sqlite-wasm outside Jest's module system, which cannot run its `import.meta`. */
+module.exports = class SqliteEnvironment extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    const { default: initializeSqlite } = await import('@sqlite.org/sqlite-wasm');
+    this.global.sqlite3 = await initializeSqlite();
+  }
+};
