@@ -1,0 +1,31 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+
+import type { KeepAwake } from '../services/KeepAwake';
+import { logger } from './logger';
+
+const NATIVE_LOCK_TAG = 'Hearmark';
+
+function logLockError(error: unknown): void {
+  logger.logError('Failed to update the keep-awake lock', error);
+}
+
+export function createKeepAwake(): KeepAwake {
+  const heldTags = new Set<string>();
+
+  return {
+    acquireLock(tag): void {
+      heldTags.add(tag);
+      // On Android, a release fails once the activity is destroyed. The library then counts the
+      // lock as held, and would not apply it to the next activity's window.
+      deactivateKeepAwake(NATIVE_LOCK_TAG).catch(logLockError);
+      activateKeepAwakeAsync(NATIVE_LOCK_TAG).catch(logLockError);
+    },
+
+    releaseLock(tag): void {
+      const wasHeld = heldTags.delete(tag);
+      if (wasHeld && heldTags.size === 0) {
+        deactivateKeepAwake(NATIVE_LOCK_TAG).catch(logLockError);
+      }
+    },
+  };
+}
