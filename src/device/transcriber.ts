@@ -1,0 +1,4 @@
+import { transcriberModule } from '../../modules/transcriber';
+import type { Transcriber } from '../services/Transcriber';
+
+export const transcriber: Transcriber = transcriberModule;
