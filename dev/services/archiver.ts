@@ -1,0 +1,51 @@
+import { unzipSync, zipSync } from 'fflate';
+
+import type { ArchiveEntry, Archiver } from '../../src/services/Archiver';
+import { getParentPath, type PreviewFileStorage } from './fileStorage';
+
+export function createArchiver(fileStorage: PreviewFileStorage): Archiver {
+  async function readBytes(path: string): Promise<Uint8Array> {
+    const blob = await fileStorage.readBlob(path);
+    return new Uint8Array(await blob.arrayBuffer());
+  }
+
+  async function listFilePaths(path: string): Promise<string[]> {
+    if (await fileStorage.hasFile(path)) {
+      return [path];
+    }
+    const children = await fileStorage.listDirectory(path);
+    return (await Promise.all(children.map(child => listFilePaths(child.path)))).flat();
+  }
+
+  return {
+    async createArchive(sourcePaths, archivePath) {
+      const entries: Record<string, Uint8Array> = {};
+      for (const sourcePath of sourcePaths) {
+        const isFile = await fileStorage.hasFile(sourcePath);
+        const baseDirectory = isFile ? getParentPath(sourcePath) : sourcePath;
+        for (const path of await listFilePaths(sourcePath)) {
+          entries[path.slice(baseDirectory.length + 1)] = await readBytes(path);
+        }
+      }
+      await fileStorage.writeBlob(archivePath, new Blob([zipSync(entries, { level: 0 })]));
+    },
+    async listEntries(archivePath) {
+      const entries: ArchiveEntry[] = [];
+      unzipSync(await readBytes(archivePath), {
+        filter({ name, originalSize }) {
+          entries.push({ path: name, sizeBytes: originalSize, isDirectory: name.endsWith('/') });
+          return false;
+        },
+      });
+      return entries;
+    },
+    async extractArchive(archivePath, outputDirectory) {
+      const entries = unzipSync(await readBytes(archivePath), {
+        filter: ({ name }) => !name.endsWith('/'),
+      });
+      for (const [name, bytes] of Object.entries(entries)) {
+        await fileStorage.writeBlob(`${outputDirectory}/${name}`, new Blob([bytes]));
+      }
+    },
+  };
+}
