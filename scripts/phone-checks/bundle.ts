@@ -1,0 +1,3 @@
+import { checkReleaseBundles } from './checkReleaseBundles';
+
+checkReleaseBundles();
