@@ -1,0 +1,23 @@
+const WINDOW_MS = 10_000;
+const MIN_ELAPSED_MS = 1_000;
+
+interface ProgressSample {
+  timeMs: number;
+  sentFraction: number;
+}
+
+/** The returned function estimates from the recent rate, and returns null until it has one. */
+export function createRemainingTimeEstimator(): (sample: ProgressSample) => number | null {
+  let samples: ProgressSample[] = [];
+
+  return latest => {
+    samples = [...samples.filter(sample => latest.timeMs - sample.timeMs <= WINDOW_MS), latest];
+    const oldest = samples[0] ?? latest;
+    const elapsedMs = latest.timeMs - oldest.timeMs;
+    const progress = latest.sentFraction - oldest.sentFraction;
+    if (elapsedMs < MIN_ELAPSED_MS || progress <= 0) {
+      return null;
+    }
+    return ((1 - latest.sentFraction) * elapsedMs) / progress;
+  };
+}
