@@ -1,0 +1,53 @@
+// Teal (primary) means playback and actions. Amber (accent, marker) means a bookmark and nothing else.
+export const lightColors = {
+  background: '#EFF3F6',
+  surface: '#FFFFFF',
+  surfaceContainer: '#E2E9EF',
+  outline: '#8595A7',
+  outlineVariant: '#C3CED9',
+  onSurface: '#17212C',
+  onSurfaceVariant: '#4C5A6B',
+  primary: '#12626D',
+  onPrimary: '#FFFFFF',
+  primaryContainer: '#CBE8EC',
+  onPrimaryContainer: '#0B434B',
+  accent: '#FFBB52',
+  onAccent: '#382400',
+  accentContainer: '#FFEBC9',
+  onAccentContainer: '#744500',
+  marker: '#B86E00',
+  error: '#A82E3E',
+  errorContainer: '#FCE1E4',
+  ripple: '#17212C1F',
+  scrim: '#0C12188C',
+  shadow: '#0C121840',
+  transparent: '#00000000',
+};
+
+export type ColorName = keyof typeof lightColors;
+export type Palette = Record<ColorName, string>;
+
+export const darkColors: Palette = {
+  background: '#0C1218',
+  surface: '#161F28',
+  surfaceContainer: '#222E3A',
+  outline: '#66788C',
+  outlineVariant: '#3B4A5A',
+  onSurface: '#EAF0F5',
+  onSurfaceVariant: '#A7B5C4',
+  primary: '#7FD0D9',
+  onPrimary: '#05333A',
+  primaryContainer: '#1B4149',
+  onPrimaryContainer: '#BDEBF0',
+  accent: '#FFC266',
+  onAccent: '#382400',
+  accentContainer: '#382F22',
+  onAccentContainer: '#FFD899',
+  marker: '#FFC266',
+  error: '#F4A0A9',
+  errorContainer: '#47202A',
+  ripple: '#EAF0F524',
+  scrim: '#000000B3',
+  shadow: '#00000080',
+  transparent: '#00000000',
+};
