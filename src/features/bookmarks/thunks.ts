@@ -1,0 +1,103 @@
+import type { AppThunk } from '../../store/types';
+import { selectOpenAudioFile } from '../library/slice';
+import { queryAudioFileMemos } from '../memos/repository';
+import { memosLoaded } from '../memos/slice';
+import { reportFailure } from '../notices/thunks';
+import { selectOpenAudioFileId } from '../playback/slice';
+import { readExactPosition } from '../playback/transportThunks';
+import { moveBound, type BookmarkBounds, type BookmarkText, type BoundName } from './model';
+import { queryBookmarks, updateBookmark } from './repository';
+import {
+  bookmarkEdited,
+  bookmarkSaved,
+  bookmarksLoaded,
+  bookmarksLoadFailed,
+  selectBookmark,
+  selectUnsavedBookmarks,
+} from './slice';
+
+/** Loads the open file's bookmarks and their memos. */
+export function loadBookmarks(): AppThunk {
+  return async (dispatch, getState, { database, logger }) => {
+    const audioFileId = selectOpenAudioFileId(getState());
+    if (audioFileId === null) {
+      return;
+    }
+    try {
+      const [bookmarks, memos] = await Promise.all([
+        queryBookmarks(database, audioFileId),
+        queryAudioFileMemos(database, audioFileId),
+      ]);
+      if (selectOpenAudioFileId(getState()) === audioFileId) {
+        dispatch(memosLoaded(memos));
+        dispatch(bookmarksLoaded(bookmarks));
+      }
+    } catch (error) {
+      logger.logError(`loadBookmarks failed for audioFileId ${audioFileId}`, error);
+      dispatch(bookmarksLoadFailed());
+    }
+  };
+}
+
+/** Shows the change at once and saves it, so that a terminated app loses no typed text. */
+export function editBookmark(
+  bookmarkId: string,
+  changes: Partial<BookmarkText> | BookmarkBounds,
+): AppThunk {
+  return async (dispatch, getState) => {
+    const bookmark = selectBookmark(getState(), bookmarkId);
+    if (bookmark) {
+      dispatch(bookmarkEdited({ ...bookmark, ...changes, updatedAt: new Date().toISOString() }));
+      await dispatch(saveEditedBookmarks());
+    }
+  };
+}
+
+export function moveBookmarkBound(
+  bookmarkId: string,
+  boundName: BoundName,
+  positionMs: number,
+): AppThunk {
+  return async (dispatch, getState) => {
+    const bookmark = selectBookmark(getState(), bookmarkId);
+    const audioFile = selectOpenAudioFile(getState());
+    if (bookmark && audioFile) {
+      const bounds = moveBound(bookmark, boundName, positionMs, audioFile.durationMs);
+      await dispatch(editBookmark(bookmarkId, bounds));
+    }
+  };
+}
+
+export function moveBoundToPlayhead(bookmarkId: string, boundName: BoundName): AppThunk {
+  return async dispatch => {
+    const positionMs = await dispatch(readExactPosition());
+    await dispatch(moveBookmarkBound(bookmarkId, boundName, positionMs));
+  };
+}
+
+/** After a failure the edits stay unsaved, and the next call writes them again. */
+export function saveEditedBookmarks(): AppThunk {
+  return async (dispatch, getState, { database }) => {
+    if (selectUnsavedBookmarks(getState()).length === 0) {
+      return;
+    }
+    try {
+      const savedBookmarks = await database.runTransaction(async transaction => {
+        // Read inside the transaction, so that keystrokes made while it waited share one write.
+        const bookmarks = selectUnsavedBookmarks(getState());
+        for (const bookmark of bookmarks) {
+          await updateBookmark(transaction, bookmark);
+        }
+        return bookmarks;
+      });
+      savedBookmarks.forEach(bookmark => dispatch(bookmarkSaved(bookmark)));
+    } catch (error) {
+      dispatch(
+        reportFailure(
+          "Your changes aren't saved yet. Free up some storage, then come back.",
+          error,
+        ),
+      );
+    }
+  };
+}

@@ -1,0 +1,57 @@
+import type { ReceivedFile } from '../../services/ReceivedFile';
+import type { AppThunk } from '../../store/types';
+import { AUDIO_DIRECTORY_URI, MEMO_DIRECTORY_URI } from './paths';
+import { queryReferencedFileUris } from './repository';
+import { discardDirectoryEntries } from './thunks';
+
+// The app that received an export may read it long after the share sheet has closed.
+const EXPORT_LIFETIME_MS = 24 * 60 * 60 * 1000;
+
+export function deleteEarlierTemporaryFiles(): AppThunk {
+  return (dispatch, _getState, { paths }) =>
+    dispatch(
+      discardDirectoryEntries(
+        paths.temporaryRoot,
+        entry => `${paths.temporaryRoot}/${entry.name}` !== paths.temporaryDirectory,
+      ),
+    );
+}
+
+export function deleteExpiredExports(): AppThunk {
+  return (dispatch, _getState, { paths }) =>
+    dispatch(
+      discardDirectoryEntries(
+        paths.exportDirectory,
+        entry => Date.now() - entry.modifiedAtMs > EXPORT_LIFETIME_MS,
+      ),
+    );
+}
+
+export function deleteAbandonedInboxFiles(queuedFiles: readonly ReceivedFile[]): AppThunk {
+  return async (dispatch, _getState, { incomingFiles }) => {
+    // Names are compared, not paths, because iOS spells one directory both /var and /private/var.
+    const queuedNames = queuedFiles.flatMap(({ location }) =>
+      location.kind === 'localCopy' ? location.path.normalize().split('/') : [],
+    );
+    for (const directory of incomingFiles.inboxDirectories) {
+      await dispatch(
+        discardDirectoryEntries(directory, entry => !queuedNames.includes(entry.name.normalize())),
+      );
+    }
+  };
+}
+
+/** Must not overlap an import, a memo save or a restore, which write the file before its row. */
+export function deleteOrphanedMediaFiles(): AppThunk {
+  return async (dispatch, _getState, { database, paths }) => {
+    const referencedFileUris = await queryReferencedFileUris(database);
+    for (const directoryUri of [AUDIO_DIRECTORY_URI, MEMO_DIRECTORY_URI]) {
+      await dispatch(
+        discardDirectoryEntries(
+          paths.resolveFileUri(directoryUri),
+          entry => !referencedFileUris.has(`${directoryUri}/${entry.name}`),
+        ),
+      );
+    }
+  };
+}
