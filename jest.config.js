@@ -35,7 +35,10 @@ module.exports = {
       testEnvironment: '<rootDir>/test/setup/SqliteEnvironment.js',
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: ['<rootDir>/test/setup/mockUiLibraries.ts'],
-      setupFilesAfterEnv: ['<rootDir>/test/setup/failOnConsoleOutput.ts'],
+      setupFilesAfterEnv: [
+        '<rootDir>/test/setup/failOnConsoleOutput.ts',
+        '<rootDir>/test/setup/configureTestingLibrary.ts',
+      ],
       transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGE_PREFIXES.join('|')})`],
     },
     {
@@ -43,6 +46,7 @@ module.exports = {
       displayName: 'transfer-server',
       testMatch: ['<rootDir>/__tests__/transfer-server/**/*.test.ts'],
       testEnvironment: 'node',
+      globalSetup: '<rootDir>/test/transfer-server/globalSetup.ts',
       setupFilesAfterEnv: ['<rootDir>/test/setup/failOnConsoleOutput.ts'],
     },
   ],
