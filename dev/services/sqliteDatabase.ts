@@ -9,7 +9,7 @@ export interface SqliteDatabase extends Database {
 
 interface SqliteDatabaseOptions {
   initialBytes?: Uint8Array;
-  /** Awaited after each script or statement that leaves no transaction open. */
+  /** Awaited by each call that commits a write. */
   onCommit?: () => Promise<void>;
 }
 
@@ -23,6 +23,7 @@ export function createSqliteDatabase(
   databaseCount += 1;
   const filePath = `/database-${databaseCount}.sqlite`;
   let connection: Connection | null = null;
+  let hasUnreportedCommit = false;
 
   if (initialBytes) {
     // sqlite-wasm rejects subclasses of Uint8Array, such as Node's Buffer.
@@ -36,11 +37,22 @@ export function createSqliteDatabase(
     return connection;
   }
 
-  async function executeSql(sql: string, parameters?: readonly SqlValue[]): Promise<number> {
-    const changedRowCount = getConnection().exec(sql, { bind: parameters }).changes();
-    if (sqlite3.capi.sqlite3_get_autocommit(getConnection())) {
+  function recordCommit(): number {
+    hasUnreportedCommit = true;
+    return sqlite3.capi.SQLITE_OK;
+  }
+
+  // SQLite forbids using the connection inside its commit hook, so onCommit runs afterwards.
+  async function reportCommit(): Promise<void> {
+    if (hasUnreportedCommit) {
+      hasUnreportedCommit = false;
       await onCommit?.();
     }
+  }
+
+  async function executeSql(sql: string, parameters?: readonly SqlValue[]): Promise<number> {
+    const changedRowCount = getConnection().exec(sql, { bind: parameters }).changes();
+    await reportCommit();
     return changedRowCount;
   }
 
@@ -48,14 +60,19 @@ export function createSqliteDatabase(
     async openConnection() {
       connection?.close();
       connection = new sqlite3.oo1.DB(filePath, 'c');
+      if (onCommit) {
+        sqlite3.capi.sqlite3_commit_hook(connection, recordCommit, 0);
+      }
     },
     async executeScript(sql) {
       await executeSql(sql);
     },
     runStatement: executeSql,
     async queryRows<Row>(sql: string, parameters?: readonly SqlValue[]) {
+      const rows = getConnection().selectObjects(sql, parameters);
+      await reportCommit();
       // sqlite-wasm's rows have no prototype, whereas the phone's are plain objects.
-      return Array.from(getConnection().selectObjects(sql, parameters), row => ({ ...row }) as Row);
+      return Array.from(rows, row => ({ ...row }) as Row);
     },
     exportBytes: () => sqlite3.capi.sqlite3_js_db_export(getConnection()),
   };
