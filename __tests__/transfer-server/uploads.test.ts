@@ -6,6 +6,7 @@ import path from 'node:path';
 import {
   beginUpload,
   CLOSING_DELIMITER,
+  fetchText,
   formatUploadHead,
   openConnection,
   uploadFiles,
@@ -93,6 +94,32 @@ test('completes an upload while an earlier one waits for completeUpload', async 
   const response = await uploadFiles(server.url, new File(['audio'], 'talk.mp3'));
 
   expect(response.status).toBe(200);
+});
+
+test('with Prefer: respond-async, responds to a slow import with the uploadId', async () => {
+  const server = await startServer();
+  server.completesUploads = false;
+  const body = new FormData();
+  body.append('file', new File(['audio'], 'talk.mp3'));
+
+  const response = await fetchText(`${server.url}/upload`, {
+    method: 'POST',
+    headers: { Prefer: 'respond-async' },
+    body,
+  });
+
+  expect(response).toEqual({ status: 202, body: '1\n' });
+});
+
+test('serves a result that was set while the server was stopped', async () => {
+  const server = await startServer();
+  await server.stop();
+  server.completeUpload('1', 'Skipped');
+  await server.start();
+
+  const response = await fetchText(`${server.url}/result/1`);
+
+  expect(response).toEqual({ status: 422, body: 'Skipped\n' });
 });
 
 test('responds with one line for each file of a request, up to the first failure', async () => {

@@ -1,6 +1,22 @@
 import { createRemainingTimeEstimator } from './remainingTime';
-import { uploadFile } from './serverApi';
+import { fetchUploadResult, uploadFile } from './serverApi';
 import type { UploadStatus } from './uploadStatus';
+
+const CONNECTION_LOST: UploadStatus = {
+  kind: 'failed',
+  message: 'The connection to your phone was lost',
+  isRetryable: true,
+};
+const UNCONFIRMED: UploadStatus = {
+  kind: 'failed',
+  message: "Your phone didn't confirm this file. Check Library before you retry.",
+  isRetryable: true,
+};
+const UNREADABLE: UploadStatus = {
+  kind: 'failed',
+  message: 'This file was moved or changed. Choose it again.',
+  isRetryable: false,
+};
 
 function isFileReadable(file: File): Promise<boolean> {
   return file
@@ -28,7 +44,7 @@ export class Upload extends EventTarget {
     this.isCancelled = false;
     this.setStatus({ kind: 'uploading', sentFraction: 0, remainingMs: null });
     try {
-      const refusal = await uploadFile({
+      const result = await uploadFile({
         accessCode,
         file: this.file,
         signal: this.abortController.signal,
@@ -41,9 +57,25 @@ export class Upload extends EventTarget {
           );
         },
       });
-      this.setStatus(refusal ? { kind: 'failed', ...refusal } : { kind: 'done' });
+      this.setStatus(result);
     } catch {
       this.setStatus(await this.getInterruptedStatus());
+    }
+  }
+
+  /** Does nothing unless the result is deferred. */
+  async pollResult(accessCode: string): Promise<void> {
+    const { status } = this;
+    if (status.kind !== 'deferred') {
+      return;
+    }
+    // A new code can mean that the app has restarted and gives uploadId to another file.
+    const result =
+      status.accessCode === accessCode
+        ? await fetchUploadResult(status).catch(() => null)
+        : UNCONFIRMED;
+    if (result !== null && this.status === status) {
+      this.setStatus(result);
     }
   }
 
@@ -52,7 +84,7 @@ export class Upload extends EventTarget {
       this.setStatus({ kind: 'cancelled' });
     } else {
       this.isCancelled = true;
-      this.abortRequest();
+      this.abortController.abort();
     }
   }
 
@@ -60,9 +92,12 @@ export class Upload extends EventTarget {
     this.setStatus({ kind: 'queued' });
   }
 
-  /** Does nothing unless a request is in progress. */
-  abortRequest(): void {
+  /** Does nothing unless the upload waits for the phone. */
+  failUpload(): void {
     this.abortController.abort();
+    if (this.status.kind === 'deferred') {
+      this.setStatus(UNCONFIRMED);
+    }
   }
 
   private setStatus(status: UploadStatus): void {
@@ -76,16 +111,8 @@ export class Upload extends EventTarget {
     }
     // Browsers report a file that was moved or edited after it was chosen as a network error.
     if (!(await isFileReadable(this.file))) {
-      return {
-        kind: 'failed',
-        message: 'This file was moved or changed. Choose it again.',
-        isRetryable: false,
-      };
+      return UNREADABLE;
     }
-    const message =
-      this.status.kind === 'importing'
-        ? "Your phone didn't confirm this file. Check Library before you retry."
-        : 'The connection to your phone was lost';
-    return { kind: 'failed', message, isRetryable: true };
+    return this.status.kind === 'importing' ? UNCONFIRMED : CONNECTION_LOST;
   }
 }

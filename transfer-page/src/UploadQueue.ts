@@ -1,9 +1,7 @@
 import type { Upload } from './Upload';
 import { isUnfinished, type UploadStatus } from './uploadStatus';
 
-const MAX_UPLOADING_COUNT = 3;
-// Browsers open six connections to a host, and the status poll needs one of them.
-const MAX_REQUEST_COUNT = 5;
+const MAX_REQUEST_COUNT = 3;
 // Equals the server's idle timeout, after which it has discarded the uploads.
 const STALL_TIMEOUT_MS = 30_000;
 
@@ -18,6 +16,9 @@ export class UploadQueue {
     upload.addEventListener('change', () => {
       if (upload.status.kind === 'uploading') {
         this.restartStallTimer();
+      } else if (upload.status.kind === 'failed' && upload.status.isRetryable) {
+        // If the server has stopped, every queued upload would fail before the next poll shows it.
+        this.pauseQueue();
       } else {
         this.startQueuedUploads();
       }
@@ -30,6 +31,7 @@ export class UploadQueue {
     this.accessCode = accessCode;
     this.restartStallTimer();
     this.startQueuedUploads();
+    this.uploads.forEach(upload => void upload.pollResult(accessCode));
   }
 
   /** Uploads in progress continue, because TCP recovers from a short outage. */
@@ -49,13 +51,9 @@ export class UploadQueue {
     if (this.accessCode === null) {
       return;
     }
-    const uploadingCount = this.filterUploads('uploading').length;
-    const requestCount = uploadingCount + this.filterUploads('importing').length;
-    const startCount = Math.min(
-      MAX_UPLOADING_COUNT - uploadingCount,
-      MAX_REQUEST_COUNT - requestCount,
-    );
-    for (const upload of this.filterUploads('queued').slice(0, startCount)) {
+    const requestCount =
+      this.filterUploads('uploading').length + this.filterUploads('importing').length;
+    for (const upload of this.filterUploads('queued').slice(0, MAX_REQUEST_COUNT - requestCount)) {
       void upload.sendFile(this.accessCode);
     }
   }
@@ -65,7 +63,7 @@ export class UploadQueue {
     this.stallTimer = window.setInterval(() => {
       // A background tab polls as rarely as once a minute, so silence alone proves nothing.
       if (this.accessCode === null) {
-        this.uploads.forEach(upload => upload.abortRequest());
+        this.uploads.forEach(upload => upload.failUpload());
       }
     }, STALL_TIMEOUT_MS);
   }

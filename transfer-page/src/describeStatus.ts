@@ -31,6 +31,8 @@ export function describeStatus(status: UploadStatus, sizeBytes: number): string 
     }
     case 'importing':
       return 'Finishing on your phone…';
+    case 'deferred':
+      return 'Finishing on your phone, which may need an answer from you';
     case 'done':
       return 'Added to Library';
     case 'cancelled':

@@ -7,6 +7,7 @@ const ICON_NAMES: Record<UploadStatus['kind'], string> = {
   queued: 'clock',
   uploading: 'waveform',
   importing: 'waveform',
+  deferred: 'phone',
   done: 'check',
   cancelled: 'close',
   failed: 'alert',

@@ -1,14 +1,20 @@
-import type { Refusal } from './serverApi';
+/** The phone has the file and is taking long to import it, so its result must be polled. */
+export interface DeferredStatus {
+  kind: 'deferred';
+  accessCode: string;
+  uploadId: string;
+}
 
 export type UploadStatus =
   | { kind: 'queued' }
   | { kind: 'uploading'; sentFraction: number; remainingMs: number | null }
-  /** The content is sent, and the phone has not yet reported whether it can play the file. */
+  /** The content is sent, and the request waits for its response. */
   | { kind: 'importing' }
+  | DeferredStatus
   | { kind: 'done' }
   | { kind: 'cancelled' }
-  | ({ kind: 'failed' } & Refusal);
+  | { kind: 'failed'; message: string; isRetryable: boolean };
 
 export function isUnfinished({ kind }: UploadStatus): boolean {
-  return kind === 'queued' || kind === 'uploading' || kind === 'importing';
+  return kind !== 'done' && kind !== 'cancelled' && kind !== 'failed';
 }

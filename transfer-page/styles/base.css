@@ -34,7 +34,6 @@
 
 html {
   background: var(--background);
-  scrollbar-gutter: stable;
 }
 
 body {

@@ -103,3 +103,14 @@ progress::-moz-progress-bar {
   border-radius: 3px;
   background: var(--primary);
 }
+
+@media (max-width: 25rem) {
+  .row {
+    gap: 8px;
+    padding-left: 16px;
+  }
+
+  .row .tile {
+    display: none;
+  }
+}
