@@ -33,7 +33,7 @@ export function createArchiver(fileStorage: PreviewFileStorage): Archiver {
       const entries: ArchiveEntry[] = [];
       unzipSync(await readBytes(archivePath), {
         filter({ name, originalSize }) {
-          entries.push({ path: name, sizeBytes: originalSize, isDirectory: name.endsWith('/') });
+          entries.push({ path: name, sizeBytes: originalSize });
           return false;
         },
       });

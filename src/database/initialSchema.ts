@@ -114,12 +114,13 @@ function buildMemoTextUpdate(bookmarkIdExpression: string): string {
   `;
 }
 
+// The search_text columns hold tokens from normalizeSearchText, symbols included.
 // secure-delete removes a deleted row's terms from the index, where FTS5 would only mark them.
 const SEARCH_INDEX = `
   CREATE VIRTUAL TABLE bookmark_search USING fts5 (
     search_text, memo_search_text,
     content = 'bookmarks', content_rowid = 'row_id',
-    tokenize = "unicode61 remove_diacritics 2 categories 'L* N* M* Co'", prefix = '1 2'
+    tokenize = "unicode61 categories 'L* N* M* P* S*'", prefix = '1 2'
   );
   INSERT INTO bookmark_search (bookmark_search, rank) VALUES ('secure-delete', 1);
 

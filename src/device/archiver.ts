@@ -9,7 +9,7 @@ export const archiver: Archiver = {
 
   async listEntries(archivePath): Promise<ArchiveEntry[]> {
     const entries = await listContents(archivePath);
-    return entries.map(({ path, size, isDirectory }) => ({ path, sizeBytes: size, isDirectory }));
+    return entries.map(({ path, size }) => ({ path, sizeBytes: size }));
   },
 
   async extractArchive(archivePath, outputDirectory): Promise<void> {

@@ -3,7 +3,6 @@ export interface ArchiveEntry {
   path: string;
   /** Uncompressed. */
   sizeBytes: number;
-  isDirectory: boolean;
 }
 
 export interface Archiver {

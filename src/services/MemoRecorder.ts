@@ -7,7 +7,7 @@ export interface RecordingProgress {
 export interface MemoRecorder {
   /**
    * Records MPEG-4 audio to `path`, whose directory must exist, and reports progress every 100 ms.
-   * An interrupted recording raises no error: it only stops reporting.
+   * An interruption raises no error: iOS stops reporting, and Android records silence.
    */
   startRecording(path: string, onProgress: (progress: RecordingProgress) => void): Promise<void>;
   /** Finalizes the file, which is unplayable until then. */

@@ -30,7 +30,7 @@ export type TranscriptionResult =
 
 /** The platform's on-device speech recognizer. It never uses a network or the microphone. */
 export interface Transcriber {
-  /** The BCP 47 tag of the recognizer language that is closest to the device's language. */
+  /** A BCP 47 tag that selects the recognizer language closest to the device's language. */
   getDeviceLocale(): string;
   /** Always includes the device's locale. */
   listLanguages(): Promise<TranscriptionLanguage[]>;

@@ -1,13 +1,10 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { Mutex } from 'async-mutex';
 import { createSerializedDatabase } from '../database/serializedDatabase';
-import { attachBookmarkListeners } from '../features/bookmarks/listeners';
-import { attachImportListeners } from '../features/import/listeners';
-import { attachLifecycleListeners } from '../features/lifecycle/listeners';
-import { attachPlaybackListeners } from '../features/playback/listeners';
 import { createPositionTracker } from '../features/playback/positionTracker';
 import { createStoragePaths } from '../features/storage/paths';
 import type { Services } from '../services/Services';
+import { attachListeners } from './attachListeners';
 import { rootReducer } from './rootReducer';
 import { createStateObserver } from './stateObserver';
 import type { AppStore, ThunkServices } from './types';
@@ -20,6 +17,7 @@ export function createStore(services: Services): AppStore {
     peakExtractionMutex: new Mutex(),
     positionTracker: createPositionTracker(),
     stateObserver: createStateObserver(() => store),
+    transferMutex: new Mutex(),
   };
 
   const store = configureStore({
@@ -33,11 +31,6 @@ export function createStore(services: Services): AppStore {
       }),
   });
 
-  // Attached here, not in a component, because Android unmounts App while playback continues.
-  attachLifecycleListeners(store.dispatch, thunkServices);
-  attachPlaybackListeners(store.dispatch, thunkServices);
-  attachBookmarkListeners(store.dispatch, thunkServices);
-  attachImportListeners(store.dispatch, thunkServices);
-
+  attachListeners(store.dispatch, thunkServices);
   return { ...store, positionTracker: thunkServices.positionTracker };
 }

@@ -16,6 +16,7 @@ export interface ThunkServices extends Services {
   peakExtractionMutex: Mutex;
   positionTracker: PositionTracker;
   stateObserver: StateObserver<RootState>;
+  transferMutex: Mutex;
 }
 
 export type AppDispatch = ThunkDispatch<RootState, ThunkServices, UnknownAction>;

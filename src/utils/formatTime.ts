@@ -26,6 +26,11 @@ export function formatTimestamp(positionMs: number): string {
   return hours > 0 ? `${hours}:${minutesAndSeconds}` : minutesAndSeconds;
 }
 
+/** "0:07", or "1:12:40" from one hour. */
+export function formatShortTimestamp(positionMs: number): string {
+  return formatTimestamp(positionMs).replace(/^0/, '');
+}
+
 /** "22:59.320" */
 export function formatPreciseTimestamp(positionMs: number): string {
   return `${formatTimestamp(positionMs)}.${padNumber(splitTime(positionMs).milliseconds, 3)}`;

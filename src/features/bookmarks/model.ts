@@ -1,7 +1,12 @@
 import { clampNumber } from '../../utils/clampNumber';
+import { formatTimestamp } from '../../utils/formatTime';
+import { truncateToLine } from '../../utils/truncateToLine';
+import type { VoiceMemo } from '../memos/model';
 
 export const MAX_TITLE_LENGTH = 120;
 export const MAX_NOTE_LENGTH = 10_000;
+
+const MAX_SNIPPET_LENGTH = 80;
 
 export type BookmarkBounds =
   | { kind: 'point'; startMs: number; endMs: null }
@@ -51,4 +56,16 @@ export function moveBound(
 
 export function getDisplayTitle({ title }: Pick<Bookmark, 'title'>): string {
   return title.trim() || 'Untitled';
+}
+
+/** The start of the note, or of the first transcript if there is no note. Empty without either. */
+export function getSnippet({ note }: Bookmark, memos: readonly VoiceMemo[]): string {
+  const text = note.trim() || (memos.find(memo => memo.transcript)?.transcript ?? '');
+  return truncateToLine(text, MAX_SNIPPET_LENGTH);
+}
+
+/** "01:05", or "02:00 to 02:30" */
+export function formatBounds({ startMs, endMs }: BookmarkBounds): string {
+  const start = formatTimestamp(startMs);
+  return endMs === null ? start : `${start} to ${formatTimestamp(endMs)}`;
 }

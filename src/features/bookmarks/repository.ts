@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '../../services/Database';
 import { normalizeSearchText } from '../search/normalizeSearchText';
-import type { Bookmark } from './model';
+import type { Bookmark, BookmarkBounds } from './model';
 
 export const BOOKMARK_COLUMNS = `
   bookmarks.id, bookmarks.audio_file_id AS audioFileId, bookmarks.kind,
@@ -15,6 +15,17 @@ export function queryBookmarks(executor: SqlExecutor, audioFileId: string): Prom
   return executor.queryRows<Bookmark>(
     `SELECT ${BOOKMARK_COLUMNS} FROM bookmarks
      WHERE audio_file_id = ? ORDER BY start_ms, created_at, row_id`,
+    [audioFileId],
+  );
+}
+
+export function queryBookmarkBounds(
+  executor: SqlExecutor,
+  audioFileId: string,
+): Promise<BookmarkBounds[]> {
+  return executor.queryRows<BookmarkBounds>(
+    `SELECT kind, start_ms AS startMs, end_ms AS endMs FROM bookmarks
+     WHERE audio_file_id = ? ORDER BY start_ms`,
     [audioFileId],
   );
 }

@@ -6,7 +6,7 @@ import { reportFailure } from '../notices/thunks';
 import { selectOpenAudioFileId } from '../playback/slice';
 import { readExactPosition } from '../playback/transportThunks';
 import { moveBound, type BookmarkBounds, type BookmarkText, type BoundName } from './model';
-import { queryBookmarks, updateBookmark } from './repository';
+import { queryBookmarkBounds, queryBookmarks, updateBookmark } from './repository';
 import {
   bookmarkEdited,
   bookmarkSaved,
@@ -35,6 +35,18 @@ export function loadBookmarks(): AppThunk {
     } catch (error) {
       logger.logError(`loadBookmarks failed for audioFileId ${audioFileId}`, error);
       dispatch(bookmarksLoadFailed());
+    }
+  };
+}
+
+/** Loads the markers of a Library row, which is drawn without them after a failure. */
+export function loadBookmarkBounds(audioFileId: string): AppThunk<Promise<BookmarkBounds[]>> {
+  return async (_dispatch, _getState, { database, logger }) => {
+    try {
+      return await queryBookmarkBounds(database, audioFileId);
+    } catch (error) {
+      logger.logError(`queryBookmarkBounds failed for audioFileId ${audioFileId}`, error);
+      return [];
     }
   };
 }

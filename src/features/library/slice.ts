@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { RootState } from '../../store/types';
 import { bookmarkAdded, bookmarkRemoved } from '../bookmarks/slice';
+import { selectIsUnplayable, selectOpenAudioFileId } from '../playback/slice';
 import type { AudioFile, LibraryEntry } from './model';
 
 interface LibraryState {
@@ -78,6 +79,10 @@ export function selectAudioFile(state: RootState, audioFileId: string): AudioFil
 }
 
 export function selectOpenAudioFile(state: RootState): AudioFile | undefined {
-  const { audioFileId } = state.playback;
+  const audioFileId = selectOpenAudioFileId(state);
   return audioFileId === null ? undefined : selectAudioFile(state, audioFileId);
+}
+
+export function selectPlayableAudioFile(state: RootState): AudioFile | undefined {
+  return selectIsUnplayable(state) ? undefined : selectOpenAudioFile(state);
 }

@@ -1,14 +1,14 @@
-import type { ReceivedFile } from '../../services/ReceivedFile';
 import type { AppThunk } from '../../store/types';
 import { openDatabase } from '../../database/openDatabase';
 import { importAudioFiles, takeIncomingFiles } from '../import/thunks';
 import { loadLibrary } from '../library/thunks';
 import { loadSettings } from '../settings/thunks';
 import {
-  deleteAbandonedInboxFiles,
+  deleteAbandonedInboxEntries,
   deleteEarlierTemporaryFiles,
   deleteExpiredExports,
   deleteOrphanedMediaFiles,
+  listInboxEntries,
 } from '../storage/cleanupThunks';
 import { createStorageDirectories } from '../storage/thunks';
 import { startupStatusChanged } from './slice';
@@ -29,19 +29,21 @@ export function startApp(): AppThunk {
       return;
     }
 
+    await dispatch(deleteUnusedFiles(isDatabaseNew));
+    // Listed before the queue is read, so that a file that arrives meanwhile is never deleted.
+    const inboxEntries = await dispatch(listInboxEntries());
     const incomingFiles = await dispatch(takeIncomingFiles());
-    await dispatch(deleteUnusedFiles(incomingFiles, isDatabaseNew));
+    await dispatch(deleteAbandonedInboxEntries(inboxEntries, incomingFiles));
     dispatch(startupStatusChanged('ready'));
     await dispatch(importAudioFiles(incomingFiles, 'share'));
   };
 }
 
-function deleteUnusedFiles(incomingFiles: ReceivedFile[], isDatabaseNew: boolean): AppThunk {
+function deleteUnusedFiles(isDatabaseNew: boolean): AppThunk {
   return async (dispatch, _getState, { logger }) => {
     try {
       await dispatch(deleteEarlierTemporaryFiles());
       await dispatch(deleteExpiredExports());
-      await dispatch(deleteAbandonedInboxFiles(incomingFiles));
       // A new database beside existing media means that rows were lost, not that files are unused.
       if (!isDatabaseNew) {
         await dispatch(deleteOrphanedMediaFiles());

@@ -50,3 +50,27 @@ export async function insertMemo(executor: SqlExecutor, memo: VoiceMemo): Promis
     ],
   );
 }
+
+/** A memo that is still `running` was cut off by the end of an earlier launch. */
+export async function queryOldestQueuedMemo(executor: SqlExecutor): Promise<VoiceMemo | undefined> {
+  const [memo] = await executor.queryRows<VoiceMemo>(
+    `SELECT ${MEMO_COLUMNS} FROM voice_memos
+     WHERE transcript_state IN ('pending', 'running') ORDER BY ${MEMO_ORDER} LIMIT 1`,
+  );
+  return memo;
+}
+
+/** Does nothing if the memo has been deleted. */
+export async function updateMemoTranscript(executor: SqlExecutor, memo: VoiceMemo): Promise<void> {
+  const { id, transcript, transcriptState, transcriptError } = memo;
+  await executor.runStatement(
+    `UPDATE voice_memos
+     SET transcript = ?, transcript_state = ?, transcript_error = ?, search_text = ?
+     WHERE id = ?`,
+    [transcript, transcriptState, transcriptError, normalizeSearchText(transcript ?? ''), id],
+  );
+}
+
+export async function deleteMemoRow(executor: SqlExecutor, memoId: string): Promise<void> {
+  await executor.runStatement('DELETE FROM voice_memos WHERE id = ?', [memoId]);
+}

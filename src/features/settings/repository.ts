@@ -20,3 +20,16 @@ export async function upsertSetting<Name extends keyof Settings>(
     [name, JSON.stringify(value)],
   );
 }
+
+/** Leaves the settings that the user has already changed as they are. */
+export async function insertMissingSettings(
+  executor: SqlExecutor,
+  settings: Partial<Settings>,
+): Promise<void> {
+  for (const [name, value] of Object.entries(settings)) {
+    await executor.runStatement(
+      'INSERT INTO settings (name, value) VALUES (?, ?) ON CONFLICT DO NOTHING',
+      [name, JSON.stringify(value)],
+    );
+  }
+}

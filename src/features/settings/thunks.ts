@@ -28,3 +28,13 @@ export function changeSetting<Name extends keyof Settings>(
     }
   };
 }
+
+export function openSystemSettings(): AppThunk {
+  return async (dispatch, _getState, { permissions }) => {
+    try {
+      await permissions.openSystemSettings();
+    } catch (error) {
+      dispatch(reportFailure("Settings didn't open. Open it from your home screen.", error));
+    }
+  };
+}

@@ -1,8 +1,9 @@
+import type { DirectoryEntry } from '../../services/FileStorage';
 import type { ReceivedFile } from '../../services/ReceivedFile';
 import type { AppThunk } from '../../store/types';
 import { AUDIO_DIRECTORY_URI, MEMO_DIRECTORY_URI } from './paths';
 import { queryReferencedFileUris } from './repository';
-import { discardDirectoryEntries } from './thunks';
+import { discardPaths } from './thunks';
 
 // The app that received an export may read it long after the share sheet has closed.
 const EXPORT_LIFETIME_MS = 24 * 60 * 60 * 1000;
@@ -27,18 +28,31 @@ export function deleteExpiredExports(): AppThunk {
     );
 }
 
-export function deleteAbandonedInboxFiles(queuedFiles: readonly ReceivedFile[]): AppThunk {
-  return async (dispatch, _getState, { incomingFiles }) => {
-    // Names are compared, not paths, because iOS spells one directory both /var and /private/var.
-    const queuedNames = queuedFiles.flatMap(({ location }) =>
-      location.kind === 'localCopy' ? location.path.normalize().split('/') : [],
-    );
-    for (const directory of incomingFiles.inboxDirectories) {
-      await dispatch(
-        discardDirectoryEntries(directory, entry => !queuedNames.includes(entry.name.normalize())),
-      );
+/** Resolves to no entries after a failure, which only postpones their deletion. */
+export function listInboxEntries(): AppThunk<Promise<DirectoryEntry[]>> {
+  return async (_dispatch, _getState, { fileStorage, incomingFiles, logger }) => {
+    try {
+      const listings = incomingFiles.inboxDirectories.map(path => fileStorage.listDirectory(path));
+      return (await Promise.all(listings)).flat();
+    } catch (error) {
+      logger.logError('listDirectory failed for an inbox directory', error);
+      return [];
     }
   };
+}
+
+export function deleteAbandonedInboxEntries(
+  inboxEntries: readonly DirectoryEntry[],
+  queuedFiles: readonly ReceivedFile[],
+): AppThunk {
+  // Names are compared, not paths, because iOS spells one directory both /var and /private/var.
+  const queuedNames = queuedFiles.flatMap(({ location }) =>
+    location.kind === 'localCopy' ? location.path.normalize().split('/') : [],
+  );
+  const abandonedEntries = inboxEntries.filter(
+    entry => !queuedNames.includes(entry.name.normalize()),
+  );
+  return discardPaths(abandonedEntries.map(entry => entry.path));
 }
 
 /** Must not overlap an import, a memo save or a restore, which write the file before its row. */
@@ -53,5 +67,15 @@ export function deleteOrphanedMediaFiles(): AppThunk {
         ),
       );
     }
+  };
+}
+
+function discardDirectoryEntries(
+  directory: string,
+  isUnused: (entry: DirectoryEntry) => boolean,
+): AppThunk {
+  return async (dispatch, _getState, { fileStorage }) => {
+    const entries = await fileStorage.listDirectory(directory);
+    await dispatch(discardPaths(entries.filter(isUnused).map(entry => entry.path)));
   };
 }

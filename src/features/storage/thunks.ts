@@ -1,4 +1,3 @@
-import type { DirectoryEntry } from '../../services/FileStorage';
 import type { ReceivedFile } from '../../services/ReceivedFile';
 import type { AppThunk } from '../../store/types';
 import { AUDIO_DIRECTORY_URI, MEMO_DIRECTORY_URI } from './paths';
@@ -43,14 +42,4 @@ export function discardPaths(unusedPaths: readonly string[]): AppThunk {
 export function discardMediaFiles(deletedRows: readonly { fileUri: string }[]): AppThunk {
   return (dispatch, _getState, { paths }) =>
     dispatch(discardPaths(deletedRows.map(row => paths.resolveFileUri(row.fileUri))));
-}
-
-export function discardDirectoryEntries(
-  directory: string,
-  isUnused: (entry: DirectoryEntry) => boolean,
-): AppThunk {
-  return async (dispatch, _getState, { fileStorage }) => {
-    const entries = await fileStorage.listDirectory(directory);
-    await dispatch(discardPaths(entries.filter(isUnused).map(entry => entry.path)));
-  };
 }

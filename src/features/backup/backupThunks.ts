@@ -1,0 +1,115 @@
+import { format } from 'date-fns/format';
+import type { AppThunk, ThunkServices } from '../../store/types';
+import { saveEditedBookmarks } from '../bookmarks/thunks';
+import { shareExportedFile } from '../export/thunks';
+import { noticePosted } from '../notices/slice';
+import { reportFailure } from '../notices/thunks';
+import { MEDIA_DIRECTORY_URI, type StoragePaths } from '../storage/paths';
+import { discardPaths } from '../storage/thunks';
+import type { Manifest } from './manifest';
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  getEntryPath,
+  getFailureReason,
+  MANIFEST_FILE_NAME,
+  type BackupArchive,
+} from './model';
+import { queryLibraryRows } from './repository';
+import { requireFreeSpace } from './requireFreeSpace';
+import { backupTaskChanged, selectBackupTask } from './slice';
+
+const ZIP_MIME_TYPE = 'application/zip';
+
+// One fixed directory, so that at most one copy of the whole library is left in the cache.
+function getBackupDirectory(paths: StoragePaths): string {
+  return `${paths.exportDirectory}/backup`;
+}
+
+export function createBackup(): AppThunk {
+  return async (dispatch, getState, services) => {
+    if (selectBackupTask(getState())) {
+      return;
+    }
+    dispatch(backupTaskChanged({ status: 'backingUp' }));
+    await dispatch(discardBackup());
+    await dispatch(saveEditedBookmarks());
+    try {
+      const manifest = await buildManifest(services);
+      await requireFreeSpace(services.fileStorage, manifest.mediaFiles);
+      const archive = await writeArchive(services, manifest);
+      dispatch(backupTaskChanged({ status: 'backupReady', archive }));
+    } catch (error) {
+      services.logger.logError('createBackup failed', error);
+      await dispatch(discardBackup());
+      dispatch(backupTaskChanged({ status: 'backupFailed', reason: getFailureReason(error) }));
+    }
+  };
+}
+
+async function buildManifest({ database, fileStorage, paths }: ThunkServices): Promise<Manifest> {
+  const rows = await database.runTransaction(queryLibraryRows);
+  const mediaFiles: Manifest['mediaFiles'] = [];
+  for (const { fileUri } of [...rows.audioFiles, ...rows.memos]) {
+    const path = paths.resolveFileUri(fileUri);
+    // A file that has gone missing must not prevent a backup of its bookmarks and of the rest.
+    if (await fileStorage.hasFile(path)) {
+      mediaFiles.push({ fileUri, sizeBytes: await fileStorage.getFileSizeBytes(path) });
+    }
+  }
+  const createdAt = new Date().toISOString();
+  return { format: BACKUP_FORMAT, version: BACKUP_VERSION, createdAt, ...rows, mediaFiles };
+}
+
+async function writeArchive(
+  { archiver, fileStorage, paths }: ThunkServices,
+  manifest: Manifest,
+): Promise<BackupArchive> {
+  const outputDirectory = getBackupDirectory(paths);
+  const manifestPath = `${outputDirectory}/${MANIFEST_FILE_NAME}`;
+  const path = `${outputDirectory}/Hearmark backup ${format(manifest.createdAt, 'yyyy-MM-dd HH.mm')}.zip`;
+  await fileStorage.createDirectory(outputDirectory);
+  await fileStorage.writeTextFile(manifestPath, JSON.stringify(manifest));
+  await archiver.createArchive([paths.resolveFileUri(MEDIA_DIRECTORY_URI), manifestPath], path);
+
+  // The iOS archiver ignores a write error inside an entry, so each size is checked.
+  const entries = await archiver.listEntries(path);
+  const sizeByEntryPath = new Map(entries.map(entry => [entry.path, entry.sizeBytes]));
+  const expectedSizes = new Map(
+    manifest.mediaFiles.map(file => [getEntryPath(file.fileUri), file.sizeBytes]),
+  );
+  expectedSizes.set(MANIFEST_FILE_NAME, await fileStorage.getFileSizeBytes(manifestPath));
+  for (const [entryPath, expectedBytes] of expectedSizes) {
+    if (sizeByEntryPath.get(entryPath) !== expectedBytes) {
+      throw new Error(`Entry ${entryPath} is missing or does not have ${expectedBytes} bytes`);
+    }
+  }
+  await fileStorage.deletePath(manifestPath);
+  return { path, sizeBytes: await fileStorage.getFileSizeBytes(path) };
+}
+
+export function discardBackup(): AppThunk {
+  return (dispatch, _getState, { paths }) => dispatch(discardPaths([getBackupDirectory(paths)]));
+}
+
+export function shareBackup({ path }: BackupArchive): AppThunk {
+  return shareExportedFile({ path, mimeType: ZIP_MIME_TYPE });
+}
+
+/** If the user cancels the picker, the backup is offered again. */
+export function saveBackup(archive: BackupArchive): AppThunk {
+  return async (dispatch, _getState, { documentPicker }) => {
+    try {
+      if (!(await documentPicker.saveFileCopy(archive.path, ZIP_MIME_TYPE))) {
+        dispatch(backupTaskChanged({ status: 'backupReady', archive }));
+        return;
+      }
+      dispatch(noticePosted({ kind: 'info', message: 'Backup saved' }));
+    } catch (error) {
+      dispatch(
+        reportFailure("The backup wasn't saved. Back up again and choose another place.", error),
+      );
+    }
+    await dispatch(discardPaths([archive.path]));
+  };
+}

@@ -1,0 +1,20 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { RootState } from '../../store/types';
+import type { LibraryEntry } from '../library/model';
+import { selectLibraryEntries } from '../library/slice';
+import { matchesAllTerms, parseSearchTerms } from './model';
+import { normalizeSearchText } from './normalizeSearchText';
+
+const selectSearchableEntries = createSelector([selectLibraryEntries], entries =>
+  entries.map(entry => ({ entry, normalizedTitle: normalizeSearchText(entry.audioFile.title) })),
+);
+
+export const selectEntriesMatchingTitle = createSelector(
+  [selectSearchableEntries, (_state: RootState, query: string) => query],
+  (searchableEntries, query): LibraryEntry[] => {
+    const terms = parseSearchTerms(query);
+    return searchableEntries
+      .filter(({ normalizedTitle }) => matchesAllTerms(normalizedTitle, terms))
+      .map(({ entry }) => entry);
+  },
+);

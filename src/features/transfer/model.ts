@@ -1,0 +1,55 @@
+import type { NetworkInterface } from '../../services/LocalNetwork';
+import type { UploadFailureReason } from '../../services/TransferServer';
+import { padNumber } from '../../utils/formatTime';
+
+export const DEFAULT_PORT = 8080;
+export const BACKGROUND_TIMEOUT_MS = 5 * 60_000;
+
+const ACCESS_CODE_DIGIT_COUNT = 6;
+
+// A rate measured over less time is mostly noise.
+const MINIMUM_ESTIMATE_INTERVAL_MS = 1000;
+
+export type TransferState = 'stopped' | 'starting' | 'running' | 'noWifi' | 'error';
+
+export interface ReceivingUpload {
+  state: 'receiving';
+  bytesReceived: number;
+  bytesTotal: number;
+  startedAtMs: number;
+  updatedAtMs: number;
+}
+
+export type Upload = { uploadId: string; name: string } & (
+  | ReceivingUpload
+  | { state: 'importing' | 'done' | 'skipped' }
+  | { state: 'failed'; message: string }
+);
+
+export const SKIPPED_MESSAGE = 'Skipped, already in your library';
+
+export const UPLOAD_FAILURE_MESSAGES: Record<UploadFailureReason, string> = {
+  notAudio: "This isn't an audio file",
+  insufficientStorage: 'Not enough storage on this phone',
+  interrupted: 'The transfer was interrupted. Send the file again.',
+  malformedRequest: "The file didn't arrive whole. Send it again.",
+  writeFailed: "The file couldn't be saved. Free up some storage and send it again.",
+  serverStopped: 'Stopped before the file arrived',
+};
+
+export function findWifiAddress(interfaces: readonly NetworkInterface[]): string | null {
+  return interfaces.find(({ transport }) => transport === 'wifi')?.ipv4Address ?? null;
+}
+
+export function createAccessCode(randomUint32: number): string {
+  return padNumber(randomUint32 % 10 ** ACCESS_CODE_DIGIT_COUNT, ACCESS_CODE_DIGIT_COUNT);
+}
+
+export function estimateRemainingMs(upload: ReceivingUpload): number | null {
+  const { bytesReceived, bytesTotal, startedAtMs, updatedAtMs } = upload;
+  const elapsedMs = updatedAtMs - startedAtMs;
+  if (elapsedMs < MINIMUM_ESTIMATE_INTERVAL_MS || bytesReceived === 0) {
+    return null;
+  }
+  return (elapsedMs * (bytesTotal - bytesReceived)) / bytesReceived;
+}
