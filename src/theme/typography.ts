@@ -1,12 +1,10 @@
-import type { TextStyle } from 'react-native';
-
 // Android finds a font by its file name and iOS by its PostScript name. These match both.
 const REGULAR = 'InstrumentSans-Regular';
 const MEDIUM = 'InstrumentSans-Medium';
 const SEMI_BOLD = 'InstrumentSans-SemiBold';
 
 interface TextVariant {
-  style: Required<Pick<TextStyle, 'fontFamily' | 'fontSize' | 'lineHeight'>>;
+  style: { fontFamily: string; fontSize: number; lineHeight: number };
   /** The limit on the system's text scale. Large text and text in fixed controls grow less. */
   maxScale: number;
 }
@@ -30,6 +28,7 @@ export const typography = {
   secondary: defineVariant(REGULAR, 14, 20),
   label: defineVariant(SEMI_BOLD, 14, 20),
   caption: defineVariant(REGULAR, 13, 18),
+  controlLarge: defineVariant(SEMI_BOLD, 18, 24, 1.2),
   control: defineVariant(SEMI_BOLD, 16, 20, 1.25),
   controlSmall: defineVariant(SEMI_BOLD, 14, 18, 1.3),
   controlCaption: defineVariant(MEDIUM, 13, 16, 1.25),

@@ -1,0 +1,33 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { spacing } from '../theme';
+import { MessageText } from './MessageText';
+
+interface EmptyStateProps {
+  picture: ReactNode;
+  title: string;
+  message: string;
+  /** What the user can do next. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ picture, title, message, children }: EmptyStateProps): ReactElement {
+  return (
+    <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+      {picture}
+      <MessageText title={title} message={message} />
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    paddingHorizontal: spacing.xxl,
+    paddingVertical: spacing.xl,
+  },
+});

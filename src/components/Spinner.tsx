@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { usePalette } from '../theme';
+
+export function Spinner({ label }: { label: string }): ReactElement {
+  return (
+    <ActivityIndicator
+      accessible
+      role="progressbar"
+      aria-label={label}
+      color={usePalette().primary}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing, type Tone } from '../../theme';
+import type { GlyphName } from '../Icon';
+import { IconTile } from '../IconTile';
+import { MessageText } from '../MessageText';
+
+export interface SheetMessageProps {
+  icon: GlyphName;
+  tone: Tone;
+  title: string;
+  message: string;
+}
+
+export function SheetMessage({ icon, tone, title, message }: SheetMessageProps): ReactElement {
+  return (
+    <View aria-live="polite" style={styles.content}>
+      <IconTile icon={icon} tone={tone} size={56} />
+      <MessageText title={title} message={message} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+});

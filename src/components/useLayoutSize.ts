@@ -1,0 +1,18 @@
+import { useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** Returns a view's size, which is zero until its first layout, and its `onLayout` handler. */
+export function useLayoutSize(): [Size, (event: LayoutChangeEvent) => void] {
+  const [size, setSize] = useState<Size>({ width: 0, height: 0 });
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setSize({ width: layout.width, height: layout.height });
+  }
+
+  return [size, handleLayout];
+}
