@@ -1,0 +1,42 @@
+import { memo, type ReactElement } from 'react';
+import Svg, { Path } from 'react-native-svg';
+import { selectBookmarks } from '../../features/bookmarks/slice';
+import { useAppSelector } from '../../store/hooks';
+import { usePalette } from '../../theme';
+import { clampNumber } from '../../utils/clampNumber';
+import { layOutMarkers, type TimeAxis } from '../timeline/geometry';
+import { buildBandsPath, buildVerticalLinesPath } from '../timeline/svgPaths';
+
+export const MARKERS_HEIGHT = 19;
+export const BAND_TOP = 14;
+
+const TICK_TOP = 11;
+const TICK_WIDTH = 2;
+
+export const ScrubberMarkers = memo(function ScrubberMarkers({
+  axis,
+}: {
+  axis: TimeAxis;
+}): ReactElement {
+  const colors = usePalette();
+  const { tickXs, bands } = layOutMarkers(useAppSelector(selectBookmarks), axis, 2 * TICK_WIDTH);
+  const visibleTickXs = tickXs.map(x =>
+    clampNumber(x, TICK_WIDTH / 2, axis.width - TICK_WIDTH / 2),
+  );
+  return (
+    <Svg width={axis.width} height={MARKERS_HEIGHT}>
+      <Path
+        testID="scrubber-bands"
+        d={buildBandsPath(bands, BAND_TOP, MARKERS_HEIGHT)}
+        fill={colors.marker}
+      />
+      <Path
+        testID="scrubber-ticks"
+        d={buildVerticalLinesPath(visibleTickXs, TICK_TOP, MARKERS_HEIGHT - TICK_WIDTH / 2)}
+        stroke={colors.marker}
+        strokeWidth={TICK_WIDTH}
+        strokeLinecap="round"
+      />
+    </Svg>
+  );
+});
