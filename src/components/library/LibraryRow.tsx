@@ -1,0 +1,87 @@
+import { memo, type ReactElement } from 'react';
+import { View, type AccessibilityActionEvent } from 'react-native';
+import { formatLastOpened, type LibraryEntry } from '../../features/library/model';
+import { createStyleHook, radii, spacing } from '../../theme';
+import { formatCount } from '../../utils/formatCount';
+import { formatDuration } from '../../utils/formatTime';
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import { PressTarget } from '../PressTarget';
+import { OverviewWaveform } from './OverviewWaveform';
+import { SwipeToDelete } from './SwipeToDelete';
+import { useOpenPlayer } from './useOpenPlayer';
+
+export interface FileAction extends LibraryEntry {
+  kind: 'rename' | 'delete';
+}
+
+const ACCESSIBILITY_ACTIONS = [
+  { name: 'rename', label: 'Rename' },
+  { name: 'delete', label: 'Delete' },
+];
+
+interface LibraryRowProps {
+  entry: LibraryEntry;
+  onAction: (action: FileAction) => void;
+}
+
+export const LibraryRow = memo(function LibraryRow({
+  entry,
+  onAction,
+}: LibraryRowProps): ReactElement {
+  const styles = useStyles();
+  const openPlayer = useOpenPlayer();
+  const { audioFile, bookmarkCount } = entry;
+  const details = [formatDuration(audioFile.durationMs), formatLastOpened(audioFile.lastOpenedAt)];
+
+  function handleAccessibilityAction({
+    nativeEvent: { actionName },
+  }: AccessibilityActionEvent): void {
+    if (actionName === 'rename' || actionName === 'delete') {
+      onAction({ ...entry, kind: actionName });
+    }
+  }
+
+  return (
+    <SwipeToDelete itemId={audioFile.id} onDelete={() => onAction({ ...entry, kind: 'delete' })}>
+      <View style={styles.card}>
+        <PressTarget
+          aria-label={[audioFile.title, ...details, formatCount(bookmarkCount, 'bookmark')].join(
+            ', ',
+          )}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          style={styles.content}
+          onAccessibilityAction={handleAccessibilityAction}
+          onPress={() => openPlayer(audioFile.id)}
+          onLongPress={() => onAction({ ...entry, kind: 'rename' })}
+        >
+          <View style={styles.titleRow}>
+            <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
+              {audioFile.title}
+            </AppText>
+            <Badge
+              label={String(bookmarkCount)}
+              icon={bookmarkCount > 0 ? 'bookmark' : 'bookmarkOutline'}
+              tone={bookmarkCount > 0 ? 'accentTonal' : 'neutral'}
+            />
+          </View>
+          <AppText variant="secondary" color="onSurfaceVariant">
+            {details.join(' · ')}
+          </AppText>
+          <OverviewWaveform {...entry} />
+        </PressTarget>
+      </View>
+    </SwipeToDelete>
+  );
+});
+
+const useStyles = createStyleHook(colors => ({
+  card: {
+    marginHorizontal: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  content: { padding: spacing.lg, paddingBottom: spacing.md, borderRadius: radii.card },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,76 @@
+import { useRecyclingState } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { createStyleHook, radii, spacing } from '../../theme';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { PressTarget } from '../PressTarget';
+
+interface SwipeToDeleteProps {
+  /** The list reuses rows, and a row closes when this changes. */
+  itemId: string;
+  onDelete: () => void;
+  children: ReactNode;
+}
+
+export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps): ReactElement {
+  const styles = useStyles();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isRevealed, setIsRevealed] = useRecyclingState(false, [itemId]);
+
+  useEffect(() => swipeableRef.current?.reset(), [itemId]);
+
+  function requestDeletion(): void {
+    swipeableRef.current?.close();
+    onDelete();
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      overshootRight={false}
+      containerStyle={styles.container}
+      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
+      onSwipeableClose={() => setIsRevealed(false)}
+      renderRightActions={() => (
+        <View style={styles.actionArea}>
+          {isRevealed && (
+            <PressTarget aria-label="Delete" style={styles.action} onPress={requestDeletion}>
+              <Icon name="delete" color="error" />
+              <AppText variant="controlSmall" color="error">
+                Delete
+              </AppText>
+            </PressTarget>
+          )}
+        </View>
+      )}
+    >
+      {children}
+      {/* Covers the row, so that the swipe or a tap on the open row does not activate it. */}
+      {isRevealed && (
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={() => swipeableRef.current?.close()}
+        />
+      )}
+    </Swipeable>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  container: { marginBottom: spacing.sm },
+  actionArea: { width: 100 },
+  action: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    marginLeft: -spacing.sm,
+    marginRight: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.errorContainer,
+  },
+}));

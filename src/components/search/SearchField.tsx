@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { TextInput, View } from 'react-native';
+import { createStyleHook, radii, spacing, typography, usePalette } from '../../theme';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+
+interface SearchFieldProps {
+  query: string;
+  onChangeQuery: (query: string) => void;
+}
+
+export function SearchField({ query, onChangeQuery }: SearchFieldProps): ReactElement {
+  const colors = usePalette();
+  const styles = useStyles();
+  return (
+    <View style={styles.field}>
+      <Icon name="search" color="onSurfaceVariant" size={20} />
+      <TextInput
+        role="searchbox"
+        aria-label="Search"
+        placeholder="Search titles, notes and memos"
+        value={query}
+        autoCapitalize="none"
+        autoCorrect={false}
+        cursorColor={colors.primary}
+        maxFontSizeMultiplier={typography.body.maxScale}
+        placeholderTextColor={colors.onSurfaceVariant}
+        returnKeyType="search"
+        style={styles.input}
+        onChangeText={onChangeQuery}
+      />
+      {query !== '' && (
+        <IconButton
+          label="Clear search"
+          icon="close"
+          iconSize={20}
+          onPress={() => onChangeQuery('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: spacing.lg,
+    marginTop: spacing.xs,
+    marginBottom: spacing.md,
+    paddingLeft: 18,
+    paddingRight: spacing.xs,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surfaceContainer,
+  },
+  input: {
+    ...typography.body.style,
+    flex: 1,
+    minWidth: 0,
+    minHeight: 52,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 0,
+    color: colors.onSurface,
+  },
+}));

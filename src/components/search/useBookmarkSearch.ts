@@ -1,0 +1,35 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { selectLibraryEntries } from '../../features/library/slice';
+import { searchBookmarks, type SearchResult } from '../../features/search/thunks';
+import { selectFinishedRunCount } from '../../features/transcription/slice';
+import { useAppSelector } from '../../store/hooks';
+import { createSelector } from '@reduxjs/toolkit';
+import { useThunkResult } from '../useThunkResult';
+
+const INITIAL_LIMIT = 50;
+
+// A new identity whenever stored text may have changed while Library is on screen.
+const selectContentRevision = createSelector(
+  [selectLibraryEntries, selectFinishedRunCount],
+  (...inputs) => inputs,
+);
+
+interface BookmarkSearch {
+  /** The previous query's result until the new one arrives, so that typing does not flicker. */
+  result: SearchResult | null;
+  showMoreMatches: () => void;
+}
+
+export function useBookmarkSearch(query: string): BookmarkSearch {
+  const isFocused = useIsFocused();
+  const contentRevision = useAppSelector(selectContentRevision);
+  const [expansion, setExpansion] = useState({ query, limit: INITIAL_LIMIT });
+  const limit = expansion.query === query ? expansion.limit : INITIAL_LIMIT;
+  const runSearch = useCallback(() => searchBookmarks(query, limit), [query, limit]);
+
+  return {
+    result: useThunkResult(runSearch, { isEnabled: isFocused, revision: contentRevision }),
+    showMoreMatches: () => setExpansion({ query, limit: limit * 4 }),
+  };
+}
