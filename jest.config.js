@@ -29,6 +29,7 @@ module.exports = {
     {
       ...sharedProjectOptions,
       displayName: 'app',
+      fakeTimers: { enableGlobally: true, now: Date.parse('2026-03-10T12:00:00Z') },
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
       testPathIgnorePatterns: ['<rootDir>/__tests__/transfer-server/'],
