@@ -30,9 +30,26 @@ export class FakePlayback extends FakeEventSource<PlaybackEvent> implements Play
     this.audioAnalyzer = audioAnalyzer;
   }
 
+  /** Runs the end action of the loop range instead, if `positionMs` reaches its end. */
   playToPosition(positionMs: number) {
-    this.positionMs = positionMs;
-    this.emitPlaybackEvent('progress');
+    const range = this.loopRange;
+    if (!range || positionMs < range.endMs) {
+      this.positionMs = positionMs;
+      this.emitPlaybackEvent('progress');
+    } else if (range.endAction === 'repeat') {
+      this.positionMs = range.startMs;
+      this.emitPlaybackEvent('seeked');
+    } else {
+      this.positionMs = range.endMs;
+      this.setIsPlaying(false);
+      this.endLoop();
+    }
+  }
+
+  /** As on a phone, no `paused` event follows, and the file is unloaded. */
+  failPlayback() {
+    this.emitPlaybackEvent('error');
+    this.releaseSource();
   }
 
   playToEnd() {
@@ -72,18 +89,22 @@ export class FakePlayback extends FakeEventSource<PlaybackEvent> implements Play
     this.positionMs = source.positionMs;
     this.loopRange = null;
     if (!(await this.audioAnalyzer.probeAudioFile(source.path)).isPlayable) {
+      if (this.source?.path === source.path) {
+        this.releaseSource();
+      }
       throw new Error(`path ${source.path} cannot be played`);
     }
   }
 
   async unloadAudioFile() {
-    this.isPlaying = false;
-    this.source = null;
+    this.setIsPlaying(false);
+    this.releaseSource();
   }
 
   async startPlayback() {
-    if (this.positionMs >= this.getSource().durationMs) {
-      await this.seekToPosition(0);
+    const { startMs, endMs } = this.loopRange ?? { startMs: 0, endMs: this.getSource().durationMs };
+    if (this.positionMs >= endMs) {
+      await this.seekToPosition(startMs);
     }
     this.setIsPlaying(true);
   }
@@ -98,8 +119,7 @@ export class FakePlayback extends FakeEventSource<PlaybackEvent> implements Play
       this.loopRange &&
       (positionMs < this.loopRange.startMs || positionMs > this.loopRange.endMs)
     ) {
-      this.loopRange = null;
-      this.emitPlaybackEvent('loopEnded');
+      this.endLoop();
     }
     this.emitPlaybackEvent('seeked');
   }
@@ -131,6 +151,17 @@ export class FakePlayback extends FakeEventSource<PlaybackEvent> implements Play
 
   async playConfirmationSound() {
     this.confirmationSoundCount += 1;
+  }
+
+  private endLoop() {
+    this.loopRange = null;
+    this.emitPlaybackEvent('loopEnded');
+  }
+
+  private releaseSource() {
+    this.isPlaying = false;
+    this.loopRange = null;
+    this.source = null;
   }
 
   private setIsPlaying(isPlaying: boolean) {
