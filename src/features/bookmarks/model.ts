@@ -54,6 +54,18 @@ export function moveBound(
     : { kind: 'range', startMs, endMs: clampNumber(targetMs, startMs, durationMs) };
 }
 
+/** Counts code points, as the database does, so that no emoji is cut in half. */
+function truncateText(text: string, maxLength: number): string {
+  return text.length <= maxLength ? text : Array.from(text).slice(0, maxLength).join('');
+}
+
+export function limitTextLengths({ title, note }: BookmarkText): BookmarkText {
+  return {
+    title: truncateText(title, MAX_TITLE_LENGTH),
+    note: truncateText(note, MAX_NOTE_LENGTH),
+  };
+}
+
 export function getDisplayTitle({ title }: Pick<Bookmark, 'title'>): string {
   return title.trim() || 'Untitled';
 }

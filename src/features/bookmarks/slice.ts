@@ -47,13 +47,28 @@ function omitBookmark(items: Bookmark[], bookmarkId: string): Bookmark[] {
   return items.filter(item => item.id !== bookmarkId);
 }
 
+function upsertBookmark(items: Bookmark[], bookmark: Bookmark): Bookmark[] {
+  return insertInOrder(omitBookmark(items, bookmark.id), bookmark);
+}
+
+/** What `storedBookmarks` lacks: marks made while it was being read, and unsaved edits. */
+function listUnstoredChanges(state: BookmarksState, storedBookmarks: Bookmark[]): Bookmark[] {
+  const { audioFileId, items, unsavedById } = original(state) ?? state;
+  const storedIds = new Set(storedBookmarks.map(bookmark => bookmark.id));
+  return [
+    ...items.filter(bookmark => !storedIds.has(bookmark.id)),
+    ...Object.values(unsavedById).filter(bookmark => bookmark.audioFileId === audioFileId),
+  ];
+}
+
 export const bookmarksSlice = createSlice({
   name: 'bookmarks',
   initialState,
   reducers: {
-    bookmarksLoaded(state, action: PayloadAction<Bookmark[]>) {
+    bookmarksLoaded(state, { payload: storedBookmarks }: PayloadAction<Bookmark[]>) {
+      const unstoredChanges = listUnstoredChanges(state, storedBookmarks);
       state.status = 'ready';
-      replaceItems(state, () => action.payload);
+      replaceItems(state, () => unstoredChanges.reduce(upsertBookmark, storedBookmarks));
     },
     bookmarksLoadFailed(state) {
       state.status = 'failed';
@@ -64,7 +79,7 @@ export const bookmarksSlice = createSlice({
       }
     },
     bookmarkEdited(state, { payload: bookmark }: PayloadAction<Bookmark>) {
-      replaceItems(state, items => insertInOrder(omitBookmark(items, bookmark.id), bookmark));
+      replaceItems(state, items => upsertBookmark(items, bookmark));
       state.unsavedById[bookmark.id] = bookmark;
     },
     bookmarkSaved(state, { payload: bookmark }: PayloadAction<Bookmark>) {

@@ -5,7 +5,13 @@ import { memosLoaded } from '../memos/slice';
 import { reportFailure } from '../notices/thunks';
 import { selectOpenAudioFileId } from '../playback/slice';
 import { readExactPosition } from '../playback/transportThunks';
-import { moveBound, type BookmarkBounds, type BookmarkText, type BoundName } from './model';
+import {
+  limitTextLengths,
+  moveBound,
+  type BookmarkBounds,
+  type BookmarkText,
+  type BoundName,
+} from './model';
 import { queryBookmarkBounds, queryBookmarks, updateBookmark } from './repository';
 import {
   bookmarkEdited,
@@ -34,7 +40,9 @@ export function loadBookmarks(): AppThunk {
       }
     } catch (error) {
       logger.logError(`loadBookmarks failed for audioFileId ${audioFileId}`, error);
-      dispatch(bookmarksLoadFailed());
+      if (selectOpenAudioFileId(getState()) === audioFileId) {
+        dispatch(bookmarksLoadFailed());
+      }
     }
   };
 }
@@ -59,7 +67,8 @@ export function editBookmark(
   return async (dispatch, getState) => {
     const bookmark = selectBookmark(getState(), bookmarkId);
     if (bookmark) {
-      dispatch(bookmarkEdited({ ...bookmark, ...changes, updatedAt: new Date().toISOString() }));
+      const editedBookmark = { ...bookmark, ...changes, updatedAt: new Date().toISOString() };
+      dispatch(bookmarkEdited({ ...editedBookmark, ...limitTextLengths(editedBookmark) }));
       await dispatch(saveEditedBookmarks());
     }
   };
