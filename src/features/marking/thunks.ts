@@ -82,7 +82,10 @@ export function markRangeBound(press: MarkPress): AppThunk {
       dispatch(pendingRangeChanged(null));
       const bounds = createRangeBounds(pendingRange.startMs, press.positionMs);
       const bookmark = await dispatch(addBookmark(bounds));
-      if (!bookmark && selectOpenAudioFileId(getState()) === pendingRange.audioFileId) {
+      const canRestoreMarkIn =
+        selectOpenAudioFileId(getState()) === pendingRange.audioFileId &&
+        selectPendingRange(getState()) === null;
+      if (!bookmark && canRestoreMarkIn) {
         dispatch(pendingRangeChanged(pendingRange));
       }
     } else if (audioFileId !== null) {

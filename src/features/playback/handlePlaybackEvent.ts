@@ -10,6 +10,7 @@ import {
   loadStatusChanged,
   loopChanged,
   selectIsPositionOverridden,
+  selectIsSeeking,
   selectPlaybackRate,
 } from './slice';
 
@@ -21,7 +22,10 @@ export function handlePlaybackEvent(event: PlaybackEvent): AppThunk<void> {
     if (audioFile?.id !== event.audioFileId) {
       return;
     }
-    const positionMs = clampPosition(event.positionMs, audioFile.durationMs);
+    const { durationMs } = audioFile;
+    // A player can stop a few milliseconds short of the measured duration.
+    const positionMs =
+      event.type === 'ended' ? durationMs : clampPosition(event.positionMs, durationMs);
 
     if (event.type !== 'error' && !selectIsPositionOverridden(state)) {
       positionTracker.setPositionMs(positionMs);
@@ -43,7 +47,10 @@ export function handlePlaybackEvent(event: PlaybackEvent): AppThunk<void> {
         dispatch(isPlayingChanged(false));
         break;
       case 'seeked':
-        dispatch(playerSeeked());
+        // The app's own seek changed the position when it started, not now.
+        if (!selectIsSeeking(state)) {
+          dispatch(playerSeeked());
+        }
         break;
       case 'loopEnded':
         dispatch(loopChanged(null));

@@ -3,13 +3,16 @@ import { selectLoopRange } from '../bookmarks/slice';
 import { selectOpenAudioFile } from '../library/slice';
 import { selectSettings } from '../settings/slice';
 import { handlePlaybackEvent } from './handlePlaybackEvent';
+import { savePosition } from './positionThunks';
 import { rateChanged, selectPlaybackRate } from './slice';
 
 export function attachPlaybackListeners(
   dispatch: AppDispatch,
-  { logger, playback, stateObserver }: ThunkServices,
+  { appLifecycle, logger, playback, stateObserver }: ThunkServices,
 ): void {
   playback.subscribe(event => dispatch(handlePlaybackEvent(event)));
+  // A paused player sends no events, so nothing else would repeat a save that failed.
+  appLifecycle.subscribe(() => void dispatch(savePosition()));
 
   stateObserver.watchValue(
     state => selectSettings(state).defaultSpeed,

@@ -12,7 +12,7 @@ import {
   rateChanged,
   selectOpenAudioFileId,
 } from './slice';
-import { jumpToPosition } from './transportThunks';
+import { finishScrubbing, jumpToPosition } from './transportThunks';
 
 /**
  * Opens a file at `positionMs`, or where it was left. The open file changes before the first
@@ -89,13 +89,13 @@ function recordOpening(audioFileId: string): AppThunk {
 
 /** Ends what lasts only while the user stays in the file. Playback continues. */
 export function leaveAudioFile(): AppThunk {
-  return dispatch => {
+  return async dispatch => {
     dispatch(endMarking());
-    return dispatch(finalizeBookmarkDeletion());
+    await Promise.all([dispatch(finishScrubbing()), dispatch(finalizeBookmarkDeletion())]);
   };
 }
 
-/** Stops playback if `audioFileId` is the open file. */
+/** Stops playback and ends the undo period if `audioFileId` is the open file. */
 export function closeAudioFile(audioFileId: string): AppThunk {
   return async (dispatch, getState, { logger, playback }) => {
     if (selectOpenAudioFileId(getState()) !== audioFileId) {
@@ -107,5 +107,6 @@ export function closeAudioFile(audioFileId: string): AppThunk {
     } catch (error) {
       logger.logError(`unloadAudioFile failed for audioFileId ${audioFileId}`, error);
     }
+    await dispatch(finalizeBookmarkDeletion());
   };
 }

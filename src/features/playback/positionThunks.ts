@@ -6,10 +6,10 @@ import { audioFileChanged, selectOpenAudioFile } from '../library/slice';
 export function savePosition(): AppThunk {
   return async (dispatch, getState, { database, logger, positionTracker }) => {
     const audioFile = selectOpenAudioFile(getState());
-    const positionMs = positionTracker.getPositionMs();
-    if (!audioFile || audioFile.lastPositionMs === positionMs) {
+    if (!audioFile) {
       return;
     }
+    const positionMs = positionTracker.getPositionMs();
     dispatch(audioFileChanged({ id: audioFile.id, lastPositionMs: positionMs }));
     try {
       await updateLastPosition(database, audioFile.id, positionMs);

@@ -44,6 +44,7 @@ export const playbackSlice = createSlice({
       state.loadStatus = action.payload;
       if (action.payload === 'unplayable') {
         state.isPlaying = false;
+        state.isScrubbing = false;
         state.loop = null;
       }
     },
@@ -92,6 +93,10 @@ export function selectLoadStatus(state: RootState): LoadStatus {
   return state.playback.loadStatus;
 }
 
+export function selectLoadingAudioFileId(state: RootState): string | null {
+  return state.playback.loadStatus === 'loading' ? state.playback.audioFileId : null;
+}
+
 export function selectIsUnplayable(state: RootState): boolean {
   return state.playback.loadStatus === 'unplayable';
 }
@@ -104,9 +109,13 @@ export function selectIsSeeking(state: RootState): boolean {
   return state.playback.pendingSeekCount > 0;
 }
 
+export function selectIsScrubbing(state: RootState): boolean {
+  return state.playback.isScrubbing;
+}
+
 /** True while the user's finger or a seek target decides the displayed position, not the player. */
 export function selectIsPositionOverridden(state: RootState): boolean {
-  return state.playback.isScrubbing || selectIsSeeking(state);
+  return selectIsScrubbing(state) || selectIsSeeking(state);
 }
 
 export function selectPlaybackRate(state: RootState): number {

@@ -2,7 +2,7 @@ import type { AppThunk } from '../../store/types';
 import type { Bookmark } from '../bookmarks/model';
 import { selectOpenAudioFile } from '../library/slice';
 import { reportFailure } from '../notices/thunks';
-import { clampPosition } from './model';
+import { clampPosition, isJump } from './model';
 import { savePosition } from './positionThunks';
 import {
   jumpOriginChanged,
@@ -11,9 +11,12 @@ import {
   seekFinished,
   seekStarted,
   selectIsPlaying,
+  selectIsScrubbing,
+  selectIsSeeking,
   selectIsUnplayable,
   selectJumpOriginMs,
   selectLoop,
+  selectOpenAudioFileId,
 } from './slice';
 
 const PLAYER_FAILURE_MESSAGE = "The player didn't respond. Try again.";
@@ -77,20 +80,39 @@ export function previewPosition(positionMs: number): AppThunk<void> {
   };
 }
 
+/** Ends a drag whose view is removed before the finger lifts. */
+export function finishScrubbing(): AppThunk {
+  return async (dispatch, getState, { positionTracker }) => {
+    if (selectIsScrubbing(getState())) {
+      await dispatch(seekToPosition(positionTracker.getPositionMs()));
+    }
+  };
+}
+
 export function skipBySeconds(offsetSec: number): AppThunk {
-  return async dispatch => {
-    const positionMs = await dispatch(readExactPosition());
+  return async (dispatch, getState, { positionTracker }) => {
+    const playerPositionMs = await dispatch(readExactPosition());
+    // An earlier skip can start its seek during the read. This one then adds to its target.
+    const positionMs = selectIsSeeking(getState())
+      ? positionTracker.getPositionMs()
+      : playerPositionMs;
     await dispatch(seekToPosition(positionMs + offsetSec * 1000));
   };
 }
 
 /** Seeks, and remembers the current position for `returnFromJump`. */
 export function jumpToPosition(positionMs: number): AppThunk {
-  return async dispatch => {
+  return async (dispatch, getState) => {
+    if (selectIsUnplayable(getState())) {
+      return;
+    }
     // The read is sent to the player first, so it resolves to the position before the seek.
     const originRead = dispatch(readExactPosition());
     const seek = dispatch(seekToPosition(positionMs));
-    dispatch(jumpOriginChanged(await originRead));
+    const originMs = await originRead;
+    if (isJump(originMs, positionMs)) {
+      dispatch(jumpOriginChanged(originMs));
+    }
     await seek;
   };
 }
@@ -107,10 +129,14 @@ export function returnFromJump(): AppThunk {
 
 /** Plays from the start of `bookmark`, and pauses at its end if it is a range. */
 export function playBookmark(bookmark: Bookmark): AppThunk {
-  return async dispatch => {
+  return async (dispatch, getState) => {
     // Cleared first, or the seek's loopEnded event could arrive after the new range and clear it.
     dispatch(loopChanged(null));
     await dispatch(seekToPosition(bookmark.startMs));
+    // A far seek in a long file takes seconds, in which the user can open another file.
+    if (selectOpenAudioFileId(getState()) !== bookmark.audioFileId) {
+      return;
+    }
     if (bookmark.kind === 'range') {
       dispatch(loopChanged({ bookmarkId: bookmark.id, endAction: 'pause' }));
     }
