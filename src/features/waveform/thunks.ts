@@ -2,6 +2,7 @@ import type { TimeRange } from '../../services/TimeRange';
 import type { AppThunk } from '../../store/types';
 import type { AudioFile } from '../library/model';
 import { selectAudioFile } from '../library/slice';
+import { selectLoadingAudioFileId } from '../playback/slice';
 import {
   CHUNK_DURATION_MS,
   getChunkWindow,
@@ -80,13 +81,9 @@ function loadChunk(
   chunkIndex: number,
   signal: AbortSignal,
 ): AppThunk<Promise<Uint8Array>> {
-  return (
-    dispatch,
-    _getState,
-    { database, logger, peakExtractionMutex, waveformCacheLimitBytes },
-  ) =>
-    // The cache is read under the lock, so that neighbouring tiles decode a shared chunk once.
-    peakExtractionMutex.runExclusive(async () => {
+  return async (dispatch, _getState, { database, logger, waveformCacheLimitBytes }) => {
+    async function extractChunk(): Promise<Uint8Array> {
+      // Read again under the lock, so that neighbouring tiles decode a shared chunk once.
       const cachedPeaks = await queryChunk(database, audioFile.id, chunkIndex);
       if (cachedPeaks) {
         return cachedPeaks;
@@ -101,7 +98,13 @@ function loadChunk(
         })
         .catch(error => logger.logError(`insertChunk failed for chunkIndex ${chunkIndex}`, error));
       return peaks;
-    });
+    }
+
+    return (
+      (await queryChunk(database, audioFile.id, chunkIndex)) ??
+      dispatch(runExtraction(audioFile.id, extractChunk))
+    );
+  };
 }
 
 function sampleBars(
@@ -110,11 +113,23 @@ function sampleBars(
   barCount: number,
   signal: AbortSignal,
 ): AppThunk<Promise<Uint8Array>> {
-  return async (dispatch, _getState, { peakExtractionMutex }) => {
-    const peaksByWindow = await peakExtractionMutex.runExclusive(() =>
-      dispatch(extractPeaks(audioFile, listSampleWindows(range, barCount), signal)),
+  return async dispatch => {
+    const windows = listSampleWindows(range, barCount);
+    const peaksByWindow = await dispatch(
+      runExtraction(audioFile.id, () => dispatch(extractPeaks(audioFile, windows, signal))),
     );
     return Uint8Array.from(peaksByWindow, peaks => Math.max(0, ...peaks));
+  };
+}
+
+/** Runs one extraction at a time, and none while the player is parsing the same file. */
+function runExtraction<Peaks>(
+  audioFileId: string,
+  decodePeaks: () => Promise<Peaks>,
+): AppThunk<Promise<Peaks>> {
+  return async (_dispatch, _getState, { peakExtractionMutex, stateObserver }) => {
+    await stateObserver.waitUntil(state => selectLoadingAudioFileId(state) !== audioFileId);
+    return peakExtractionMutex.runExclusive(decodePeaks);
   };
 }
 
