@@ -59,7 +59,11 @@ export const fileStorage: FileStorage = {
   },
 
   async moveFile(sourcePath, destinationPath): Promise<void> {
-    await FileSystem.moveFile(sourcePath, destinationPath);
+    // An iOS inbox copy can have its sender's data protection class, which would make it unreadable
+    // while the phone is locked. Android ignores this option.
+    await FileSystem.moveFile(sourcePath, destinationPath, {
+      NSFileProtectionKey: 'NSFileProtectionCompleteUntilFirstUserAuthentication',
+    });
   },
 
   copyFile(sourcePath, destinationPath): Promise<void> {
