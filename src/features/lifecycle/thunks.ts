@@ -13,10 +13,14 @@ import {
 import { createStorageDirectories } from '../storage/thunks';
 import { startupStatusChanged } from './slice';
 
-/** Opens the library. After a failure, nothing has been deleted and it can be dispatched again. */
+/** Opens the library. After a failure, no user data has been deleted and it can run again. */
 export function startApp(): AppThunk {
   return async (dispatch, _getState, { database, logger, paths }) => {
     dispatch(startupStatusChanged('starting'));
+    // First, because these files can fill the storage that opening the library needs.
+    await dispatch(deleteEarlierTemporaryFiles());
+    await dispatch(deleteExpiredExports());
+
     let isDatabaseNew: boolean;
     try {
       await dispatch(createStorageDirectories());
@@ -29,27 +33,15 @@ export function startApp(): AppThunk {
       return;
     }
 
-    await dispatch(deleteUnusedFiles(isDatabaseNew));
+    // A new database beside existing media means that rows were lost, not that files are unused.
+    if (!isDatabaseNew) {
+      await dispatch(deleteOrphanedMediaFiles());
+    }
     // Listed before the queue is read, so that a file that arrives meanwhile is never deleted.
     const inboxEntries = await dispatch(listInboxEntries());
     const incomingFiles = await dispatch(takeIncomingFiles());
     await dispatch(deleteAbandonedInboxEntries(inboxEntries, incomingFiles));
     dispatch(startupStatusChanged('ready'));
     await dispatch(importAudioFiles(incomingFiles, 'share'));
-  };
-}
-
-function deleteUnusedFiles(isDatabaseNew: boolean): AppThunk {
-  return async (dispatch, _getState, { logger }) => {
-    try {
-      await dispatch(deleteEarlierTemporaryFiles());
-      await dispatch(deleteExpiredExports());
-      // A new database beside existing media means that rows were lost, not that files are unused.
-      if (!isDatabaseNew) {
-        await dispatch(deleteOrphanedMediaFiles());
-      }
-    } catch (error) {
-      logger.logError('startApp failed to delete unused files', error);
-    }
   };
 }

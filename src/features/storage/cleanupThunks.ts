@@ -28,16 +28,10 @@ export function deleteExpiredExports(): AppThunk {
     );
 }
 
-/** Resolves to no entries after a failure, which only postpones their deletion. */
 export function listInboxEntries(): AppThunk<Promise<DirectoryEntry[]>> {
-  return async (_dispatch, _getState, { fileStorage, incomingFiles, logger }) => {
-    try {
-      const listings = incomingFiles.inboxDirectories.map(path => fileStorage.listDirectory(path));
-      return (await Promise.all(listings)).flat();
-    } catch (error) {
-      logger.logError('listDirectory failed for an inbox directory', error);
-      return [];
-    }
+  return async (dispatch, _getState, { incomingFiles: { inboxDirectories } }) => {
+    const listings = inboxDirectories.map(directory => dispatch(listDirectoryEntries(directory)));
+    return (await Promise.all(listings)).flat();
   };
 }
 
@@ -57,15 +51,19 @@ export function deleteAbandonedInboxEntries(
 
 /** Must not overlap an import, a memo save or a restore, which write the file before its row. */
 export function deleteOrphanedMediaFiles(): AppThunk {
-  return async (dispatch, _getState, { database, paths }) => {
-    const referencedFileUris = await queryReferencedFileUris(database);
-    for (const directoryUri of [AUDIO_DIRECTORY_URI, MEMO_DIRECTORY_URI]) {
-      await dispatch(
-        discardDirectoryEntries(
-          paths.resolveFileUri(directoryUri),
-          entry => !referencedFileUris.has(`${directoryUri}/${entry.name}`),
-        ),
-      );
+  return async (dispatch, _getState, { database, logger, paths }) => {
+    try {
+      const referencedFileUris = await queryReferencedFileUris(database);
+      for (const directoryUri of [AUDIO_DIRECTORY_URI, MEMO_DIRECTORY_URI]) {
+        await dispatch(
+          discardDirectoryEntries(
+            paths.resolveFileUri(directoryUri),
+            entry => !referencedFileUris.has(`${directoryUri}/${entry.name}`),
+          ),
+        );
+      }
+    } catch (error) {
+      logger.logError('queryReferencedFileUris failed', error);
     }
   };
 }
@@ -74,8 +72,20 @@ function discardDirectoryEntries(
   directory: string,
   isUnused: (entry: DirectoryEntry) => boolean,
 ): AppThunk {
-  return async (dispatch, _getState, { fileStorage }) => {
-    const entries = await fileStorage.listDirectory(directory);
+  return async dispatch => {
+    const entries = await dispatch(listDirectoryEntries(directory));
     await dispatch(discardPaths(entries.filter(isUnused).map(entry => entry.path)));
+  };
+}
+
+/** Resolves to no entries after a failure, which only postpones their deletion. */
+function listDirectoryEntries(directory: string): AppThunk<Promise<DirectoryEntry[]>> {
+  return async (_dispatch, _getState, { fileStorage, logger }) => {
+    try {
+      return await fileStorage.listDirectory(directory);
+    } catch (error) {
+      logger.logError(`listDirectory failed for directory ${directory}`, error);
+      return [];
+    }
   };
 }
