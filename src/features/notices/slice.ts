@@ -18,7 +18,10 @@ export const noticesSlice = createSlice({
   initialState,
   reducers: {
     noticePosted(state, action: PayloadAction<Notice>) {
-      state.pendingNotice = action.payload;
+      // A confirmation must not replace a failure that the user has not seen yet.
+      if (action.payload.kind === 'error' || state.pendingNotice?.kind !== 'error') {
+        state.pendingNotice = action.payload;
+      }
     },
     noticeShown(state) {
       state.pendingNotice = null;
