@@ -39,6 +39,10 @@ export function importAudioFile(
         return { status: 'failed', reason: 'lowStorage' };
       }
       await dispatch(stageReceivedFile(file, stagedPath));
+      // The sender can omit or understate sizeBytes, so the copy may have used the reserve.
+      if (needsCopy && !(await hasFreeSpace(fileStorage, 0))) {
+        return { status: 'failed', reason: 'lowStorage' };
+      }
       const probe = await audioAnalyzer.probeAudioFile(stagedPath);
       if (!probe.isPlayable) {
         return { status: 'failed', reason: 'unplayable' };
