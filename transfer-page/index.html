@@ -84,7 +84,9 @@
           <svg class="icon" aria-hidden="true"><use href="#icon-lock" /></svg>
         </div>
         <h2><label for="code-input">Enter the code from your phone</label></h2>
-        <p id="code-hint">It's the last six digits of the address on the Wi-Fi Transfer screen.</p>
+        <p id="code-hint">
+          It's the last six digits of the address on the Wi-&NoBreak;Fi Transfer screen.
+        </p>
         <div class="code-controls">
           <input
             id="code-input"
