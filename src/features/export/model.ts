@@ -1,12 +1,9 @@
 import { padNumber, splitTime } from '../../utils/formatTime';
-import { collapseWhitespace, truncateToLine } from '../../utils/truncateToLine';
+import { collapseWhitespace } from '../../utils/truncateToLine';
 import type { AnnotatedBookmark } from '../bookmarks/annotatedBookmarks';
 import { getSnippet } from '../bookmarks/model';
 
 export const BYTE_ORDER_MARK = '\uFEFF';
-
-// Four bytes per character and a suffix stay under the file systems' limit of 255 bytes.
-const MAX_BASE_NAME_LENGTH = 56;
 
 export type ExportScope =
   { kind: 'audioFile'; audioFileId: string } | { kind: 'search'; query: string };
@@ -20,12 +17,6 @@ export interface ExportSummary {
 export interface ExportedFile {
   path: string;
   mimeType: string;
-}
-
-/** Turns a title into a file name that every desktop system accepts and that names no directory. */
-export function createBaseName(title: string): string {
-  const safeTitle = title.replace(/[/\\:*?"<>|\p{Cc}]/gu, ' ').replace(/^[.\s]+|[.\s]+$/g, '');
-  return truncateToLine(safeTitle, MAX_BASE_NAME_LENGTH) || 'Bookmarks';
 }
 
 /** The path of a memo inside the ZIP bundle, which the `memo_files` column refers to. */

@@ -1,21 +1,18 @@
 import type { AppThunk } from '../../store/types';
 import type { AnnotatedBookmark } from '../bookmarks/annotatedBookmarks';
 import type { Bookmark } from '../bookmarks/model';
+import { selectUnsavedBookmarks } from '../bookmarks/slice';
 import { saveEditedBookmarks } from '../bookmarks/thunks';
 import { selectAudioFile } from '../library/slice';
 import { selectBookmarkMemos } from '../memos/slice';
 import { noticePosted } from '../notices/slice';
 import { reportFailure } from '../notices/thunks';
 import { discardPaths } from '../storage/thunks';
+import { writeBundle } from './bundleThunks';
+import { createBaseName } from './fileName';
 import { EXPORT_FORMATS, type ExportFormatName } from './formats';
 import { formatClipboardText } from './formats/clipboardText';
-import {
-  createBaseName,
-  getMemoEntryPath,
-  type ExportedFile,
-  type ExportScope,
-  type ExportSummary,
-} from './model';
+import type { ExportedFile, ExportScope, ExportSummary } from './model';
 import { queryExportRows, queryExportSummary } from './repository';
 
 export function loadExportSummary(scope: ExportScope): AppThunk<Promise<ExportSummary | null>> {
@@ -34,13 +31,12 @@ export function prepareExport(
   scope: ExportScope,
   formatName: ExportFormatName,
 ): AppThunk<Promise<ExportedFile | null>> {
-  return async (dispatch, _getState, { database, fileStorage, logger, paths, secureRandom }) => {
+  return async (dispatch, _getState, { fileStorage, logger, paths, secureRandom }) => {
     // A directory per export, because an app may still be reading an earlier file of this name.
     const outputDirectory = `${paths.exportDirectory}/${secureRandom.generateUuid()}`;
     const { nameSuffix, mimeType, formatText } = EXPORT_FORMATS[formatName];
     try {
-      await dispatch(saveEditedBookmarks());
-      const rows = await queryExportRows(database, scope);
+      const rows = await dispatch(loadExportRows(scope));
       const title =
         scope.kind === 'search' ? `Search - ${scope.query}` : (rows[0]?.fileTitle ?? '');
       const path = `${outputDirectory}/${createBaseName(title)}${nameSuffix}`;
@@ -59,26 +55,17 @@ export function prepareExport(
   };
 }
 
-function writeBundle(
-  archivePath: string,
-  csvText: string,
-  rows: readonly AnnotatedBookmark[],
-): AppThunk {
-  return async (dispatch, _getState, { archiver, fileStorage, paths, secureRandom }) => {
-    const stagingDirectory = `${paths.temporaryDirectory}/${secureRandom.generateUuid()}`;
-    try {
-      await fileStorage.createDirectory(`${stagingDirectory}/memos`);
-      await fileStorage.writeTextFile(`${stagingDirectory}/bookmarks.csv`, csvText);
-      for (const { bookmark, memos } of rows) {
-        for (const [memoIndex, memo] of memos.entries()) {
-          const stagedPath = `${stagingDirectory}/${getMemoEntryPath(bookmark.id, memoIndex)}`;
-          await fileStorage.copyFile(paths.resolveFileUri(memo.fileUri), stagedPath);
-        }
-      }
-      await archiver.createArchive([stagingDirectory], archivePath);
-    } finally {
-      await dispatch(discardPaths([stagingDirectory]));
+/** Rejects if an edit cannot be saved, because the export would hold the text from before it. */
+function loadExportRows(scope: ExportScope): AppThunk<Promise<AnnotatedBookmark[]>> {
+  return async (dispatch, getState, { database }) => {
+    await dispatch(saveEditedBookmarks());
+    const unsavedIds = new Set(selectUnsavedBookmarks(getState()).map(bookmark => bookmark.id));
+    const rows = await queryExportRows(database, scope);
+    const staleRow = rows.find(row => unsavedIds.has(row.bookmark.id));
+    if (staleRow) {
+      throw new Error(`Bookmark ${staleRow.bookmark.id} has an unsaved edit`);
     }
+    return rows;
   };
 }
 

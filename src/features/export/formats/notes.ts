@@ -6,6 +6,7 @@ import { listTranscripts } from '../model';
 const INLINE_SYNTAX = /[\\`*_[\]<>#~|]|&(?=#?\w+;)/g;
 const LEADING_BLOCK_SYNTAX = /^[-+=:]/;
 const LEADING_LIST_NUMBER = /^(\d+)([.)])(?=\s|$)/;
+const LINE_BREAK = /\r\n|[\r\u0085\u2028\u2029]/g;
 const HARD_LINE_BREAK = '  \n';
 
 /** Keeps the user's text from being read as Markdown or HTML. */
@@ -18,6 +19,7 @@ function escapeLine(text: string): string {
 
 function formatParagraphs(text: string): string[] {
   return text
+    .replace(LINE_BREAK, '\n')
     .trim()
     .split(/\n\s*\n/)
     .filter(paragraph => paragraph !== '')
