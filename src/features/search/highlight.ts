@@ -1,7 +1,7 @@
 import { collapseWhitespace } from '../../utils/truncateToLine';
 import type { AnnotatedBookmark } from '../bookmarks/annotatedBookmarks';
-import { matchesAllTerms } from './model';
-import { normalizeSearchText, TOKEN_PATTERN } from './normalizeSearchText';
+import { findMatchSpans } from './matchSpans';
+import { WORD_PATTERN } from './normalizeSearchText';
 
 const CONTEXT_LENGTH = 24;
 const EXCERPT_LENGTH = 200;
@@ -16,40 +16,6 @@ interface Passage {
   text: string;
 }
 
-interface Span {
-  startIndex: number;
-  endIndex: number;
-}
-
-interface Token extends Span {
-  value: string;
-}
-
-function listTokens(text: string): Token[] {
-  return [...text.matchAll(TOKEN_PATTERN)].flatMap(({ 0: source, index }) =>
-    normalizeSearchText(source)
-      .split(' ')
-      .map(value => ({ value, startIndex: index, endIndex: index + source.length })),
-  );
-}
-
-function findTermSpans(tokens: readonly Token[], term: string): Span[] {
-  const tokenCount = term.split(' ').length;
-  return tokens.flatMap(({ startIndex }, tokenIndex) => {
-    const sequence = tokens.slice(tokenIndex, tokenIndex + tokenCount);
-    const isMatch = sequence
-      .map(token => token.value)
-      .join(' ')
-      .startsWith(term);
-    return isMatch ? [{ startIndex, endIndex: sequence.at(-1)?.endIndex ?? startIndex }] : [];
-  });
-}
-
-function containsAnyTerm(text: string, terms: readonly string[]): boolean {
-  const normalizedText = normalizeSearchText(text);
-  return terms.some(term => matchesAllTerms(normalizedText, [term]));
-}
-
 /** The note or transcript that contains a term or, if only the title does, the first with text. */
 export function findMatchingPassage(
   { bookmark, memos }: AnnotatedBookmark,
@@ -60,7 +26,7 @@ export function findMatchingPassage(
     ...memos.map((memo): Passage => ({ source: 'memo', text: memo.transcript ?? '' })),
   ];
   return (
-    passages.find(passage => containsAnyTerm(passage.text, terms)) ??
+    passages.find(passage => findMatchSpans(passage.text, terms).length > 0) ??
     passages.find(passage => passage.text.trim() !== '')
   );
 }
@@ -68,19 +34,15 @@ export function findMatchingPassage(
 /** One line of `text` that starts shortly before its first match, split at the matching words. */
 export function createExcerpt(text: string, terms: readonly string[]): TextSegment[] {
   const line = collapseWhitespace(text).normalize();
-  const tokens = listTokens(line);
-  const spans = terms
-    .flatMap(term => findTermSpans(tokens, term))
-    .sort((first, second) => first.startIndex - second.startIndex);
+  const spans = findMatchSpans(line, terms);
+  const wordIndexes = [...line.matchAll(WORD_PATTERN)].map(word => word.index);
 
-  const contextIndex = (spans[0]?.startIndex ?? 0) - CONTEXT_LENGTH;
+  const firstMatchIndex = spans[0]?.startIndex ?? 0;
+  const contextIndex = wordIndexes.find(index => index >= firstMatchIndex - CONTEXT_LENGTH);
   const excerptStart =
-    contextIndex > 0
-      ? (tokens.find(token => token.startIndex >= contextIndex)?.startIndex ?? 0)
-      : 0;
+    firstMatchIndex > CONTEXT_LENGTH ? Math.min(contextIndex ?? Infinity, firstMatchIndex) : 0;
   const excerptEnd =
-    tokens.find(token => token.startIndex > excerptStart + EXCERPT_LENGTH)?.startIndex ??
-    line.length;
+    wordIndexes.find(index => index > excerptStart + EXCERPT_LENGTH) ?? line.length;
 
   const segments = [{ text: excerptStart > 0 ? '…' : '', isMatch: false }];
   let index = excerptStart;

@@ -1,18 +1,44 @@
-import { normalizeSearchText } from './normalizeSearchText';
+import { foldText, listJoinedCompounds, listPunctuation, listWords } from './normalizeSearchText';
 
-/** A term is the tokens of one typed word. They match in sequence, the last one as a prefix. */
+/** Tokens that must occur in sequence. */
+export interface Phrase {
+  tokens: string[];
+  /** True if the last token also matches the start of a longer one. */
+  isPrefix: boolean;
+}
+
+/**
+ * A term is one typed word, and a match contains every term. Punctuation is looked for only in a
+ * query that has nothing else, so that `"the budget."` finds those words however they were written.
+ */
 export function parseSearchTerms(query: string): string[] {
-  return query
-    .split(/\s+/)
-    .map(normalizeSearchText)
-    .filter(term => term !== '');
+  const foldedQuery = foldText(query);
+  const terms = foldedQuery.split(/\s+/).filter(term => listWords(term).length > 0);
+  return [...new Set(terms.length > 0 ? terms : listPunctuation(foldedQuery))];
 }
 
-/** Quotes each term, so that FTS5 reads none of it as an operator. */
-export function buildMatchExpression(terms: readonly string[]): string {
-  return terms.map(term => `"${term.replaceAll('"', '""')}"*`).join(' ') || '""';
+/** The spellings that satisfy `term`: "e-mail" gives "e mail" and "email". */
+export function listTermPhrases(term: string): Phrase[] {
+  const words = listWords(term);
+  const phrases = [{ tokens: words.length > 0 ? words : [term], isPrefix: true }];
+  const joinedWords = words.join('');
+  if (listJoinedCompounds(term).includes(joinedWords)) {
+    // Not a prefix, or "U.S." would find "usually".
+    phrases.push({ tokens: [joinedWords], isPrefix: false });
+  }
+  return phrases;
 }
 
-export function matchesAllTerms(normalizedText: string, terms: readonly string[]): boolean {
-  return terms.length > 0 && terms.every(term => ` ${normalizedText}`.includes(` ${term}`));
+/** A term may start inside a word, because titles come from names such as "0312MayorInterview". */
+export function matchesTitle(normalizedTitle: string, termPhrases: readonly Phrase[][]): boolean {
+  return (
+    termPhrases.length > 0 &&
+    termPhrases.every(phrases =>
+      phrases.some(({ tokens, isPrefix }) =>
+        isPrefix
+          ? normalizedTitle.includes(tokens.join(' '))
+          : ` ${normalizedTitle} `.includes(` ${tokens.join(' ')} `),
+      ),
+    )
+  );
 }

@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../../store/types';
 import type { LibraryEntry } from '../library/model';
 import { selectLibraryEntries } from '../library/slice';
-import { matchesAllTerms, parseSearchTerms } from './model';
+import { listTermPhrases, matchesTitle, parseSearchTerms } from './model';
 import { normalizeSearchText } from './normalizeSearchText';
 
 const selectSearchableEntries = createSelector([selectLibraryEntries], entries =>
@@ -12,9 +12,9 @@ const selectSearchableEntries = createSelector([selectLibraryEntries], entries =
 export const selectEntriesMatchingTitle = createSelector(
   [selectSearchableEntries, (_state: RootState, query: string) => query],
   (searchableEntries, query): LibraryEntry[] => {
-    const terms = parseSearchTerms(query);
+    const termPhrases = parseSearchTerms(query).map(listTermPhrases);
     return searchableEntries
-      .filter(({ normalizedTitle }) => matchesAllTerms(normalizedTitle, terms))
+      .filter(({ normalizedTitle }) => matchesTitle(normalizedTitle, termPhrases))
       .map(({ entry }) => entry);
   },
 );

@@ -1,12 +1,12 @@
 import type { AppThunk } from '../../store/types';
 import { queryAnnotatedBookmarks, type AnnotatedBookmark } from '../bookmarks/annotatedBookmarks';
 import { reportFailure } from '../notices/thunks';
-import { createSearchFilter } from './repository';
+import { createRowIdFilter, queryMatchingRowIds } from './repository';
 
 export interface SearchResult {
   query: string;
   matches: AnnotatedBookmark[];
-  /** True if the limit was reached, so that more bookmarks may match. */
+  /** True if more bookmarks match than the limit allowed. */
   isLimited: boolean;
 }
 
@@ -17,8 +17,10 @@ export function searchBookmarks(
 ): AppThunk<Promise<SearchResult | null>> {
   return async (dispatch, _getState, { database }) => {
     try {
-      const matches = await queryAnnotatedBookmarks(database, createSearchFilter(query, limit));
-      return { query, matches, isLimited: matches.length === limit };
+      const rowIds = await queryMatchingRowIds(database, query, limit + 1);
+      const filter = createRowIdFilter(rowIds.slice(0, limit));
+      const matches = await queryAnnotatedBookmarks(database, filter);
+      return { query, matches, isLimited: rowIds.length > limit };
     } catch (error) {
       dispatch(reportFailure("Your bookmarks couldn't be searched. Try again.", error));
       return null;
