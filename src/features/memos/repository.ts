@@ -51,13 +51,21 @@ export async function insertMemo(executor: SqlExecutor, memo: VoiceMemo): Promis
   );
 }
 
-/** A memo that is still `running` was cut off by the end of an earlier launch. */
-export async function queryOldestQueuedMemo(executor: SqlExecutor): Promise<VoiceMemo | undefined> {
-  const [memo] = await executor.queryRows<VoiceMemo>(
-    `SELECT ${MEMO_COLUMNS} FROM voice_memos
-     WHERE transcript_state IN ('pending', 'running') ORDER BY ${MEMO_ORDER} LIMIT 1`,
+/** A memo that is still `running` was interrupted by the end of an earlier launch, and is first. */
+export async function queryNextQueuedMemo(
+  executor: SqlExecutor,
+): Promise<{ memo: VoiceMemo; audioFileId: string } | null> {
+  const [row] = await executor.queryRows<VoiceMemo & { audioFileId: string }>(
+    `SELECT ${MEMO_COLUMNS}, bookmarks.audio_file_id AS audioFileId FROM voice_memos
+     JOIN bookmarks ON bookmarks.id = voice_memos.bookmark_id
+     WHERE transcript_state IN ('pending', 'running')
+     ORDER BY transcript_state = 'running' DESC, ${MEMO_ORDER} LIMIT 1`,
   );
-  return memo;
+  if (!row) {
+    return null;
+  }
+  const { audioFileId, ...memo } = row;
+  return { memo, audioFileId };
 }
 
 /** Does nothing if the memo has been deleted. */

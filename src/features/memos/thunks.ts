@@ -1,15 +1,13 @@
 import type { MemoPlayerEvent } from '../../services/MemoPlayer';
 import type { AppThunk } from '../../store/types';
 import { reportFailure } from '../notices/thunks';
-import { pausePlayback } from '../playback/transportThunks';
 import { discardMediaFiles } from '../storage/thunks';
-import { cancelTranscription } from '../transcription/thunks';
 import type { VoiceMemo } from './model';
 import { deleteMemoRow } from './repository';
 import { memoPlaybackChanged, memoRemoved, selectMemoPlayback } from './slice';
 
 export function playMemo(memo: VoiceMemo): AppThunk {
-  return async (dispatch, getState, { memoPlayer, paths }) => {
+  return async (dispatch, getState, { memoPlayer, paths, playback }) => {
     function isCurrentMemo(): boolean {
       return selectMemoPlayback(getState())?.memoId === memo.id;
     }
@@ -24,8 +22,8 @@ export function playMemo(memo: VoiceMemo): AppThunk {
     }
 
     dispatch(memoPlaybackChanged({ memoId: memo.id, positionMs: 0 }));
-    await dispatch(pausePlayback());
     try {
+      await playback.pausePlayback();
       if (isCurrentMemo()) {
         await memoPlayer.startPlayback(paths.resolveFileUri(memo.fileUri), handleEvent);
       }
@@ -46,8 +44,10 @@ export function stopMemo(): AppThunk {
 }
 
 export function deleteMemo(memo: VoiceMemo): AppThunk {
-  return async (dispatch, _getState, { database }) => {
-    await dispatch(stopMemo());
+  return async (dispatch, getState, { database }) => {
+    if (selectMemoPlayback(getState())?.memoId === memo.id) {
+      await dispatch(stopMemo());
+    }
     try {
       await deleteMemoRow(database, memo.id);
     } catch (error) {
@@ -55,9 +55,6 @@ export function deleteMemo(memo: VoiceMemo): AppThunk {
       return;
     }
     dispatch(memoRemoved(memo));
-    if (memo.transcriptState === 'running') {
-      await dispatch(cancelTranscription());
-    }
     await dispatch(discardMediaFiles([memo]));
   };
 }

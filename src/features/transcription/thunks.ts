@@ -1,7 +1,7 @@
 import type { TranscriptionLanguage } from '../../services/Transcriber';
 import type { AppThunk } from '../../store/types';
 import type { VoiceMemo } from '../memos/model';
-import { queryOldestQueuedMemo, updateMemoTranscript } from '../memos/repository';
+import { queryNextQueuedMemo, updateMemoTranscript } from '../memos/repository';
 import { memoChanged } from '../memos/slice';
 import { reportFailure } from '../notices/thunks';
 import { selectSettings } from '../settings/slice';
@@ -11,17 +11,26 @@ import {
   resetTranscript,
   type TranscriptionOutcome,
 } from './model';
-import { queueChanged, runFinished, runStarted, selectShouldCancelRun } from './slice';
+import {
+  memoDequeued,
+  queueChanged,
+  runFinished,
+  runStarted,
+  selectShouldCancelRun,
+} from './slice';
 
+const CANCELLATION: TranscriptionOutcome = { status: 'error', code: 'cancelled' };
 const RECOGNIZER_FAILURE: TranscriptionOutcome = { status: 'error', code: 'recognizerFailed' };
 
-export function transcribeOldestMemo(): AppThunk {
+export function transcribeNextMemo(): AppThunk {
   return async (dispatch, _getState, { database, logger }) => {
     dispatch(runStarted());
     let memo: VoiceMemo | undefined;
     try {
-      memo = await queryOldestQueuedMemo(database);
-      if (memo) {
+      const queued = await queryNextQueuedMemo(database);
+      if (queued) {
+        memo = queued.memo;
+        dispatch(memoDequeued({ rowIds: [memo.id, memo.bookmarkId, queued.audioFileId] }));
         await dispatch(saveTranscript({ ...memo, transcriptState: 'running' }));
         const outcome = await dispatch(runRecognizer(memo));
         await dispatch(saveTranscript(applyOutcome(memo, outcome)));
@@ -48,7 +57,7 @@ function saveTranscript(memo: VoiceMemo): AppThunk {
 function runRecognizer(memo: VoiceMemo): AppThunk<Promise<TranscriptionOutcome>> {
   return async (dispatch, getState, { logger, paths, transcriber }) => {
     if (selectShouldCancelRun(getState())) {
-      return { status: 'error', code: 'cancelled' };
+      return CANCELLATION;
     }
     let timer: ReturnType<typeof setTimeout> | undefined;
     const timeout = new Promise<TranscriptionOutcome>(resolve => {
@@ -63,7 +72,11 @@ function runRecognizer(memo: VoiceMemo): AppThunk<Promise<TranscriptionOutcome>>
         paths.resolveFileUri(memo.fileUri),
         transcriptLocale,
       );
-      return await Promise.race([timeout, transcription]);
+      const outcome = await Promise.race([timeout, transcription]);
+      // Backgrounding or recording can make the recognizer fail before the cancellation reaches it.
+      return outcome.status === 'error' && selectShouldCancelRun(getState())
+        ? CANCELLATION
+        : outcome;
     } catch (error) {
       logger.logError(`transcribe failed for memoId ${memo.id}`, error);
       return RECOGNIZER_FAILURE;
