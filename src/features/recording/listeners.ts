@@ -5,7 +5,7 @@ import { MAX_MEMO_DURATION_MS } from './model';
 import { selectIsRecording, selectRecordedMs } from './slice';
 import { stopAndSaveRecording } from './thunks';
 
-// An interrupted recorder raises no error: it only stops reporting progress.
+// An interrupted recorder raises no error. On iOS, it stops reporting progress.
 const PROGRESS_TIMEOUT_MS = 3000;
 
 export function attachRecordingListeners(

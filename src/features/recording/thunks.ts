@@ -1,18 +1,19 @@
 import type { AppThunk } from '../../store/types';
+import { selectIsInForeground } from '../lifecycle/slice';
 import type { VoiceMemo } from '../memos/model';
 import { insertMemo } from '../memos/repository';
 import { memoAdded } from '../memos/slice';
 import { stopMemo } from '../memos/thunks';
+import { selectIsPlaying } from '../playback/slice';
 import { pausePlayback } from '../playback/transportThunks';
 import { hasFreeSpace } from '../storage/freeSpace';
 import { MEMO_DIRECTORY_URI, type StoragePaths } from '../storage/paths';
 import { discardPaths } from '../storage/thunks';
-import type { RecordingStatus, StopCause } from './model';
+import type { RecordingSession, RecordingStatus, StopCause } from './model';
 import {
   recordingProgressed,
   recordingSessionChanged,
   recordingStatusChanged,
-  selectIsRecording,
   selectRecordingSession,
 } from './slice';
 
@@ -45,10 +46,13 @@ export function startRecording(bookmarkId: string): AppThunk {
 }
 
 function startRecorder(memoId: string): AppThunk<Promise<RecordingStatus>> {
-  return async (dispatch, _getState, { fileStorage, memoRecorder, paths, permissions }) => {
+  return async (dispatch, getState, services) => {
+    const { fileStorage, memoRecorder, paths, permissions, stateObserver } = services;
     if (!(await permissions.requestMicrophoneAccess())) {
       return 'permissionDenied';
     }
+    // Android's permission prompt backgrounds the app, which would end the recording at once.
+    await stateObserver.waitUntil(selectIsInForeground);
     if (!(await hasFreeSpace(fileStorage, 0))) {
       return 'lowStorage';
     }
@@ -57,6 +61,10 @@ function startRecorder(memoId: string): AppThunk<Promise<RecordingStatus>> {
     await memoRecorder.startRecording(locateRecording(paths, memoId).temporaryPath, progress =>
       dispatch(recordingProgressed(progress)),
     );
+    // Headphones can resume playback while the recorder starts.
+    if (selectIsPlaying(getState())) {
+      await dispatch(pausePlayback());
+    }
     return 'recording';
   };
 }
@@ -69,22 +77,28 @@ function stopRecorder(): AppThunk {
 
 export function stopAndSaveRecording(cause: StopCause): AppThunk {
   return async (dispatch, getState) => {
-    if (selectIsRecording(getState())) {
+    const session = selectRecordingSession(getState());
+    if (session?.status === 'recording') {
       dispatch(recordingStatusChanged('saving'));
       await dispatch(stopRecorder());
-      await dispatch(saveStoppedRecording(cause));
+      await dispatch(storeMemo(session, cause));
     }
   };
 }
 
-/** Can be dispatched again after the status `saveFailed`. */
+/** Retries a failed save. It does nothing in any other status, so a memo is stored only once. */
 export function saveStoppedRecording(cause: StopCause): AppThunk {
-  return async (dispatch, getState, { audioAnalyzer, database, fileStorage, logger, paths }) => {
+  return async (dispatch, getState) => {
     const session = selectRecordingSession(getState());
-    if (!session) {
-      return;
+    if (session?.status === 'saveFailed') {
+      dispatch(recordingStatusChanged('saving'));
+      await dispatch(storeMemo(session, cause));
     }
-    dispatch(recordingStatusChanged('saving'));
+  };
+}
+
+function storeMemo(session: RecordingSession, cause: StopCause): AppThunk {
+  return async (dispatch, _getState, { audioAnalyzer, database, fileStorage, logger, paths }) => {
     const { fileUri, temporaryPath, storedPath } = locateRecording(paths, session.memoId);
     try {
       if (await fileStorage.hasFile(temporaryPath)) {
