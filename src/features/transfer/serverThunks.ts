@@ -86,15 +86,25 @@ export function handleForegrounding(): AppThunk {
 
 /** Moves the server to the current Wi-Fi address, keeping its port and access code. */
 function bindWifiAddress(): AppThunk {
-  return async (dispatch, getState, { localNetwork, paths, transferServer }) => {
+  return async (dispatch, getState, { localNetwork }) => {
     const wifiAddress = findWifiAddress(await localNetwork.listInterfaces());
-    const { state, address, port, accessCode } = selectTransferSession(getState());
+    const { state, address, backgroundDeadlineMs } = selectTransferSession(getState());
     if (state === 'running' && address === wifiAddress) {
       return;
     }
     await dispatch(stopServer(wifiAddress === null ? 'noWifi' : 'starting'));
-    // A server started in the background would have no stop timeout.
-    if (wifiAddress !== null && selectIsInForeground(getState())) {
+    // A server started in the background would have no stop timeout, and one started before
+    // handleForegrounding has checked backgroundDeadlineMs could belong to an expired session.
+    if (wifiAddress !== null && selectIsInForeground(getState()) && backgroundDeadlineMs === null) {
+      await dispatch(startServer(wifiAddress));
+    }
+  };
+}
+
+function startServer(wifiAddress: string): AppThunk {
+  return async (dispatch, getState, { localNetwork, paths, transferServer }) => {
+    const { port, accessCode } = selectTransferSession(getState());
+    try {
       const boundAddress = await transferServer.start({
         address: wifiAddress,
         preferredPort: port,
@@ -104,6 +114,11 @@ function bindWifiAddress(): AppThunk {
         reservedBytes: RESERVED_BYTES,
       });
       dispatch(serverBound(boundAddress));
+    } catch (error) {
+      // If wifiAddress disappeared while binding, the event of that change binds again.
+      if (findWifiAddress(await localNetwork.listInterfaces()) === wifiAddress) {
+        throw error;
+      }
     }
   };
 }
