@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import type { AppThunk, ThunkServices } from '../../store/types';
+import { finalizeBookmarkDeletion } from '../bookmarks/deletionThunks';
 import { saveEditedBookmarks } from '../bookmarks/thunks';
 import { shareExportedFile } from '../export/thunks';
 import { noticePosted } from '../notices/slice';
@@ -34,6 +35,8 @@ export function createBackup(): AppThunk {
     dispatch(backupTaskChanged({ status: 'backingUp' }));
     await dispatch(discardBackup());
     await dispatch(saveEditedBookmarks());
+    // The whole media directory is archived, so a deleted bookmark's memo files must be gone.
+    await dispatch(finalizeBookmarkDeletion());
     try {
       const manifest = await buildManifest(services);
       await requireFreeSpace(services.fileStorage, manifest.mediaFiles);
@@ -96,20 +99,18 @@ export function shareBackup({ path }: BackupArchive): AppThunk {
   return shareExportedFile({ path, mimeType: ZIP_MIME_TYPE });
 }
 
-/** If the user cancels the picker, the backup is offered again. */
+/** If the user cancels the picker or the copy fails, the backup is offered again. */
 export function saveBackup(archive: BackupArchive): AppThunk {
   return async (dispatch, _getState, { documentPicker }) => {
     try {
-      if (!(await documentPicker.saveFileCopy(archive.path, ZIP_MIME_TYPE))) {
-        dispatch(backupTaskChanged({ status: 'backupReady', archive }));
+      if (await documentPicker.saveFileCopy(archive.path, ZIP_MIME_TYPE)) {
+        dispatch(noticePosted({ kind: 'info', message: 'Backup saved' }));
+        await dispatch(discardPaths([archive.path]));
         return;
       }
-      dispatch(noticePosted({ kind: 'info', message: 'Backup saved' }));
     } catch (error) {
-      dispatch(
-        reportFailure("The backup wasn't saved. Back up again and choose another place.", error),
-      );
+      dispatch(reportFailure("The backup wasn't saved. Choose another place, or share it.", error));
     }
-    await dispatch(discardPaths([archive.path]));
+    dispatch(backupTaskChanged({ status: 'backupReady', archive }));
   };
 }

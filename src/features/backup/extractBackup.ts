@@ -1,7 +1,20 @@
 import type { ThunkServices } from '../../store/types';
-import { parseManifest, type Manifest } from './manifest';
-import { BackupError, getEntryPath, isEntryPathSafe, MANIFEST_FILE_NAME } from './model';
+import type { Manifest } from './manifest';
+import {
+  BackupError,
+  findEntryPrefix,
+  getEntryPath,
+  isEntryPathSafe,
+  MANIFEST_FILE_NAME,
+} from './model';
+import { parseManifest } from './parseManifest';
 import { requireFreeSpace } from './requireFreeSpace';
+
+export interface ExtractedBackup {
+  manifest: Manifest;
+  /** The absolute path of the directory that holds the manifest, with a trailing slash. */
+  pathPrefix: string;
+}
 
 function rejectAsDamaged(error: unknown): never {
   throw new BackupError('damaged', 'The archive cannot be read', { cause: error });
@@ -12,23 +25,33 @@ export async function extractBackup(
   { archiver, fileStorage }: ThunkServices,
   archivePath: string,
   outputDirectory: string,
-): Promise<Manifest> {
+): Promise<ExtractedBackup> {
   const entries = await archiver.listEntries(archivePath).catch(rejectAsDamaged);
-  if (!entries.every(entry => isEntryPathSafe(entry.path))) {
+  const entryPaths = entries.map(entry => entry.path);
+  if (!entryPaths.every(isEntryPathSafe)) {
     throw new BackupError('unsafePaths', 'An entry path is absolute or contains ".."');
   }
-  if (!entries.some(entry => entry.path === MANIFEST_FILE_NAME)) {
+  const entryPrefix = findEntryPrefix(entryPaths);
+  if (entryPrefix === null) {
     throw new BackupError('foreign', `The archive has no ${MANIFEST_FILE_NAME}`);
   }
   await requireFreeSpace(fileStorage, entries);
 
   await fileStorage.createDirectory(outputDirectory);
-  await archiver.extractArchive(archivePath, outputDirectory).catch(rejectAsDamaged);
+  try {
+    await archiver.extractArchive(archivePath, outputDirectory);
+  } catch (error) {
+    // The archiver's error does not distinguish a full disk from a damaged archive.
+    await requireFreeSpace(fileStorage, []);
+    rejectAsDamaged(error);
+  }
+
+  const pathPrefix = `${outputDirectory}/${entryPrefix}`;
   const manifest = parseManifest(
-    await fileStorage.readTextFile(`${outputDirectory}/${MANIFEST_FILE_NAME}`),
+    await fileStorage.readTextFile(`${pathPrefix}${MANIFEST_FILE_NAME}`),
   );
   for (const { fileUri, sizeBytes } of manifest.mediaFiles) {
-    const path = `${outputDirectory}/${getEntryPath(fileUri)}`;
+    const path = `${pathPrefix}${getEntryPath(fileUri)}`;
     if (
       !(await fileStorage.hasFile(path)) ||
       (await fileStorage.getFileSizeBytes(path)) !== sizeBytes
@@ -36,5 +59,5 @@ export async function extractBackup(
       throw new BackupError('damaged', `${fileUri} is missing or does not have ${sizeBytes} bytes`);
     }
   }
-  return manifest;
+  return { manifest, pathPrefix };
 }

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '../bookmarks/model';
 import { PLAYBACK_RATES, REACTION_OFFSETS_SEC, SKIP_INTERVALS_SEC } from '../settings/model';
-import { BACKUP_FORMAT, BACKUP_VERSION, BackupError } from './model';
+import { BACKUP_FORMAT } from './model';
 
 const id = z.guid();
 // One precision, so that timestamps compare correctly as text.
@@ -64,10 +64,12 @@ const settings = z.object({
   transcriptLocale: z.string().min(1),
 });
 
-const header = z.object({ format: z.literal(BACKUP_FORMAT), version: positiveInteger });
+export const headerSchema = z.object({
+  format: z.literal(BACKUP_FORMAT),
+  version: positiveInteger,
+});
 
-// Rules that span rows (references, bounds within the duration) are the database's constraints.
-const manifest = header.extend({
+export const manifestSchema = headerSchema.extend({
   createdAt: timestamp,
   settings: settings.partial(),
   audioFiles: z.array(audioFile),
@@ -76,27 +78,4 @@ const manifest = header.extend({
   mediaFiles: z.array(z.object({ fileUri, sizeBytes: z.int().nonnegative() })),
 });
 
-export type Manifest = z.infer<typeof manifest>;
-
-export function parseManifest(text: string): Manifest {
-  let json: unknown;
-  try {
-    json = JSON.parse(text);
-  } catch (error) {
-    throw new BackupError('damaged', 'The manifest is not JSON', { cause: error });
-  }
-  const version = header.safeParse(json).data?.version;
-  if (version === undefined) {
-    throw new BackupError('foreign', `The manifest's format is not ${BACKUP_FORMAT}`);
-  }
-  if (version > BACKUP_VERSION) {
-    throw new BackupError('newerVersion', `version ${version} exceeds ${BACKUP_VERSION}`);
-  }
-  const result = manifest.safeParse(json);
-  if (!result.success) {
-    throw new BackupError('damaged', 'The manifest does not match its schema', {
-      cause: result.error,
-    });
-  }
-  return result.data;
-}
+export type Manifest = z.infer<typeof manifestSchema>;

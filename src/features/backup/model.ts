@@ -25,7 +25,7 @@ export interface BackupArchive {
   sizeBytes: number;
 }
 
-/** What a restore added, or for bookmarks also updated. */
+/** What a restore added or updated. */
 export interface RestoreCounts {
   audioFileCount: number;
   bookmarkCount: number;
@@ -35,6 +35,18 @@ export interface RestoreCounts {
 /** The archive holds the contents of the media directory, without that directory's name. */
 export function getEntryPath(fileUri: string): string {
   return fileUri.slice(`${MEDIA_DIRECTORY_URI}/`.length);
+}
+
+/**
+ * Returns what precedes each entry path, or null if there is no manifest. A backup that a computer
+ * has extracted and compressed again has its entries inside one directory.
+ */
+export function findEntryPrefix(entryPaths: readonly string[]): string | null {
+  if (entryPaths.includes(MANIFEST_FILE_NAME)) {
+    return '';
+  }
+  const manifestPath = entryPaths.find(path => path.replace(/^[^/]+\//, '') === MANIFEST_FILE_NAME);
+  return manifestPath?.slice(0, -MANIFEST_FILE_NAME.length) ?? null;
 }
 
 export function isEntryPathSafe(entryPath: string): boolean {

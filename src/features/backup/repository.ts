@@ -2,11 +2,10 @@ import type { SqlExecutor } from '../../services/Database';
 import { queryAnnotatedBookmarks } from '../bookmarks/annotatedBookmarks';
 import { insertBookmark, updateBookmark } from '../bookmarks/repository';
 import { insertAudioFile, queryLibraryEntries } from '../library/repository';
-import { requeueIfRunning } from '../memos/model';
-import { insertMemo } from '../memos/repository';
+import { requeueIfRunning, type VoiceMemo } from '../memos/model';
+import { insertMemo, updateMemoTranscript } from '../memos/repository';
 import { insertMissingSettings, queryStoredSettings } from '../settings/repository';
 import type { Manifest } from './manifest';
-import type { RestoreCounts } from './model';
 
 type LibraryRows = Pick<Manifest, 'settings' | 'audioFiles' | 'bookmarks' | 'memos'>;
 
@@ -26,21 +25,34 @@ function listMissingRows<Row extends { id: string }>(backupRows: Row[], storedRo
   return backupRows.filter(row => !storedIds.has(row.id));
 }
 
-/** Adds missing rows, and updates a bookmark only if the backup's edit is the later one. */
+/** A pending or running memo is excluded, because the transcription queue writes its result. */
+function listMissingTranscripts(backupMemos: VoiceMemo[], storedMemos: VoiceMemo[]): VoiceMemo[] {
+  const untranscribedIds = new Set(
+    storedMemos.filter(memo => memo.transcriptError !== null).map(memo => memo.id),
+  );
+  return backupMemos.filter(memo => memo.transcript !== null && untranscribedIds.has(memo.id));
+}
+
+/**
+ * Adds missing rows and transcripts, and updates a bookmark only if the backup's edit is the later
+ * one. Resolves to the ids of the rows that it wrote.
+ */
 export async function mergeLibraryRows(
   transaction: SqlExecutor,
   backup: LibraryRows,
-): Promise<RestoreCounts> {
+): Promise<Set<string>> {
   const stored = await queryLibraryRows(transaction);
   const storedUpdatedAtById = new Map(stored.bookmarks.map(({ id, updatedAt }) => [id, updatedAt]));
   const audioFiles = listMissingRows(backup.audioFiles, stored.audioFiles);
   const bookmarks = listMissingRows(backup.bookmarks, stored.bookmarks);
   const memos = listMissingRows(backup.memos, stored.memos);
+  const transcribedMemos = listMissingTranscripts(backup.memos, stored.memos);
   const newerBookmarks = backup.bookmarks.filter(
     ({ id, updatedAt }) => updatedAt > (storedUpdatedAtById.get(id) ?? updatedAt),
   );
 
-  for (const audioFile of audioFiles) {
+  // Files are listed newest first, and the order of insertion breaks a tie.
+  for (const audioFile of [...audioFiles].reverse()) {
     await insertAudioFile(transaction, audioFile);
   }
   for (const bookmark of bookmarks) {
@@ -52,11 +64,11 @@ export async function mergeLibraryRows(
   for (const memo of memos) {
     await insertMemo(transaction, requeueIfRunning(memo));
   }
+  for (const memo of transcribedMemos) {
+    await updateMemoTranscript(transaction, memo);
+  }
   await insertMissingSettings(transaction, backup.settings);
 
-  return {
-    audioFileCount: audioFiles.length,
-    bookmarkCount: bookmarks.length + newerBookmarks.length,
-    memoCount: memos.length,
-  };
+  const writtenRows = [audioFiles, bookmarks, newerBookmarks, memos, transcribedMemos].flat();
+  return new Set(writtenRows.map(row => row.id));
 }

@@ -1,13 +1,13 @@
 import type { ReceivedFile } from '../../services/ReceivedFile';
 import type { AppThunk } from '../../store/types';
+import { finalizeBookmarkDeletion } from '../bookmarks/deletionThunks';
 import { loadBookmarks, saveEditedBookmarks } from '../bookmarks/thunks';
 import { loadLibrary } from '../library/thunks';
 import { reportFailure } from '../notices/thunks';
 import { loadSettings } from '../settings/thunks';
 import { discardPaths, stageReceivedFile } from '../storage/thunks';
 import { queueChanged } from '../transcription/slice';
-import { extractBackup } from './extractBackup';
-import type { Manifest } from './manifest';
+import { extractBackup, type ExtractedBackup } from './extractBackup';
 import { getEntryPath, getFailureReason, type RestoreCounts } from './model';
 import { mergeLibraryRows } from './repository';
 import { requireFreeSpace } from './requireFreeSpace';
@@ -34,41 +34,56 @@ function restoreBackup(file: ReceivedFile): AppThunk<Promise<BackupTask>> {
     const archivePath = `${extractedDirectory}.zip`;
     try {
       if (file.location.kind === 'external') {
-        await requireFreeSpace(fileStorage, [file]);
+        // Once for the copy of the archive, and once for its extracted contents.
+        await requireFreeSpace(fileStorage, [file, file]);
       }
       await dispatch(stageReceivedFile(file, archivePath));
-      const manifest = await extractBackup(services, archivePath, extractedDirectory);
+      const backup = await extractBackup(services, archivePath, extractedDirectory);
       await dispatch(saveEditedBookmarks());
-      const counts = await dispatch(mergeIntoLibrary(manifest, extractedDirectory));
+      // Otherwise the end of the undo period would delete the files of restored memos.
+      await dispatch(finalizeBookmarkDeletion());
+      const counts = await dispatch(mergeIntoLibrary(backup));
       await dispatch(reloadRestoredRows());
       return { status: 'restored', counts };
     } catch (error) {
       logger.logError('restoreBackup failed', error);
       return { status: 'restoreFailed', reason: getFailureReason(error) };
     } finally {
-      await dispatch(discardPaths([archivePath, extractedDirectory]));
+      const receivedPaths = file.location.kind === 'localCopy' ? [file.location.path] : [];
+      await dispatch(discardPaths([...receivedPaths, archivePath, extractedDirectory]));
     }
   };
 }
 
 /** Moves the files first and writes the rows last, in one transaction. It replaces no file. */
-function mergeIntoLibrary(
-  manifest: Manifest,
-  extractedDirectory: string,
-): AppThunk<Promise<RestoreCounts>> {
+function mergeIntoLibrary({
+  manifest,
+  pathPrefix,
+}: ExtractedBackup): AppThunk<Promise<RestoreCounts>> {
   return async (dispatch, _getState, { database, fileStorage, paths }) => {
-    const addedPaths: string[] = [];
+    const addedFileUris = new Set<string>();
     try {
       for (const { fileUri } of manifest.mediaFiles) {
         const storedPath = paths.resolveFileUri(fileUri);
         if (!(await fileStorage.hasFile(storedPath))) {
-          addedPaths.push(storedPath);
-          await fileStorage.moveFile(`${extractedDirectory}/${getEntryPath(fileUri)}`, storedPath);
+          addedFileUris.add(fileUri);
+          await fileStorage.moveFile(`${pathPrefix}${getEntryPath(fileUri)}`, storedPath);
         }
       }
-      return await database.runTransaction(transaction => mergeLibraryRows(transaction, manifest));
+      const writtenIds = await database.runTransaction(transaction =>
+        mergeLibraryRows(transaction, manifest),
+      );
+      const isRestored = (row: { id: string; fileUri: string }): boolean =>
+        writtenIds.has(row.id) || addedFileUris.has(row.fileUri);
+      return {
+        audioFileCount: manifest.audioFiles.filter(isRestored).length,
+        bookmarkCount: manifest.bookmarks.filter(({ id }) => writtenIds.has(id)).length,
+        memoCount: manifest.memos.filter(isRestored).length,
+      };
     } catch (error) {
-      await dispatch(discardPaths(addedPaths));
+      await dispatch(
+        discardPaths([...addedFileUris].map(fileUri => paths.resolveFileUri(fileUri))),
+      );
       throw error;
     }
   };
