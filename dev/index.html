@@ -35,6 +35,15 @@
         /* A Modal is a fixed-position child of the body. Containment confines it to the frame. */
         contain: strict;
       }
+      /* A phone draws no focus ring inside a text field. */
+      input,
+      textarea {
+        outline: none;
+      }
+      /* A phone's multiline field grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       #root {
         display: flex;
         flex-direction: column;

@@ -7,7 +7,7 @@ import {
 } from '../sample-library/sampleRecordings';
 import { waitForever, type Scenario } from './Scenario';
 
-const REPEAT_COUNT = 32;
+const REPEAT_COUNT = 33;
 const LONG_DURATION_MS = REPEAT_COUNT * INTERVIEW.durationMs;
 const INTERVIEW_COPY_PATH = '/scenario/interview.mp3';
 const EDIT_TITLES = ['Cut', '', 'Quote', 'Cut', 'Breath', 'Check', 'Cut'];

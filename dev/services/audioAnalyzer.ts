@@ -13,10 +13,12 @@ async function decodePeaks(blob: Blob): Promise<Uint8ClampedArray> {
   const audioBuffer = await context.decodeAudioData(await blob.arrayBuffer());
   const peaks = new Uint8ClampedArray(Math.round(audioBuffer.duration * 1000));
   for (let channelIndex = 0; channelIndex < audioBuffer.numberOfChannels; channelIndex += 1) {
-    audioBuffer.getChannelData(channelIndex).forEach((sample, sampleIndex) => {
+    const samples = audioBuffer.getChannelData(channelIndex);
+    for (let sampleIndex = 0; sampleIndex < samples.length; sampleIndex += 1) {
       const positionMs = Math.floor(sampleIndex / SAMPLES_PER_MS);
-      peaks[positionMs] = Math.max(peaks[positionMs] ?? 0, Math.abs(sample) * FULL_SCALE_PEAK);
-    });
+      const peak = Math.abs(samples[sampleIndex] ?? 0) * FULL_SCALE_PEAK;
+      peaks[positionMs] = Math.max(peaks[positionMs] ?? 0, peak);
+    }
   }
   return peaks;
 }
@@ -37,7 +39,7 @@ function downsamplePeaks(
 
 export function createAudioAnalyzer(fileStorage: PreviewFileStorage): AudioAnalyzer {
   // A waveform is requested in many parts, which share one decoding pass.
-  let cachedFile: { path: string; peaks: Promise<Uint8ClampedArray> } | null = null;
+  const peaksByPath = new Map<string, Uint8ClampedArray>();
 
   return {
     async probeAudioFile(path) {
@@ -49,11 +51,9 @@ export function createAudioAnalyzer(fileStorage: PreviewFileStorage): AudioAnaly
       }
     },
     async extractPeaks({ path, windows, peakIntervalMs }, signal) {
-      if (cachedFile?.path !== path) {
-        cachedFile = { path, peaks: fileStorage.readBlob(path).then(decodePeaks) };
-      }
-      const peaks = await cachedFile.peaks;
       signal.throwIfAborted();
+      const peaks = peaksByPath.get(path) ?? (await decodePeaks(await fileStorage.readBlob(path)));
+      peaksByPath.set(path, peaks);
       return windows.map(range => downsamplePeaks(peaks, range, peakIntervalMs));
     },
   };

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { ExportSheet } from '../components/export/ExportSheet';
 import { IconButton } from '../components/IconButton';
 import { BookmarkPanel } from '../components/player/BookmarkPanel';
@@ -9,12 +9,12 @@ import { TimelineCard } from '../components/player/TimelineCard';
 import { TransportControls } from '../components/player/TransportControls';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
-import { ScrollBody } from '../components/ScrollBody';
 import { selectOpenAudioFile } from '../features/library/slice';
 import { leaveAudioFile, loadPlayer } from '../features/playback/loadThunks';
 import { selectIsUnplayable } from '../features/playback/slice';
 import type { ScreenProps } from '../navigation/types';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { spacing } from '../theme';
 
 export function PlayerScreen({ navigation }: ScreenProps<'Player'>): ReactElement | null {
   const dispatch = useAppDispatch();
@@ -42,15 +42,13 @@ export function PlayerScreen({ navigation }: ScreenProps<'Player'>): ReactElemen
         />
       </ScreenHeader>
       {isUnplayable ? (
-        <View style={styles.failure}>
-          <ScrollBody>
-            <RetryCard
-              title="This file can't be played"
-              message="Its audio is missing or damaged. You can still read, edit and export its bookmarks."
-              onRetry={() => void dispatch(loadPlayer())}
-            />
-          </ScrollBody>
-        </View>
+        <ScrollView style={styles.failure} contentContainerStyle={styles.failureContent}>
+          <RetryCard
+            title="This file can't be played"
+            message="Its audio is missing or damaged. You can still read, edit and export its bookmarks."
+            onRetry={() => void dispatch(loadPlayer())}
+          />
+        </ScrollView>
       ) : (
         <>
           <TimelineCard audioFileId={audioFile.id} durationMs={audioFile.durationMs} />
@@ -71,5 +69,6 @@ export function PlayerScreen({ navigation }: ScreenProps<'Player'>): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  failure: { maxHeight: '45%' },
+  failure: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
+  failureContent: { paddingHorizontal: spacing.lg },
 });

@@ -42,8 +42,9 @@ export const LibraryRow = memo(function LibraryRow({
     }
   }
 
-  return (
-    <SwipeToDelete itemId={audioFile.id} onDelete={() => onAction({ ...entry, kind: 'delete' })}>
+  // While Delete is revealed, neither the swipe itself nor the tap that closes it is a press.
+  function renderCard(isRevealed: boolean): ReactElement {
+    return (
       <View style={styles.card}>
         <PressTarget
           aria-label={[audioFile.title, ...details, formatCount(bookmarkCount, 'bookmark')].join(
@@ -52,8 +53,8 @@ export const LibraryRow = memo(function LibraryRow({
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           style={styles.content}
           onAccessibilityAction={handleAccessibilityAction}
-          onPress={() => openPlayer(audioFile.id)}
-          onLongPress={() => onAction({ ...entry, kind: 'rename' })}
+          onPress={isRevealed ? undefined : () => openPlayer(audioFile.id)}
+          onLongPress={isRevealed ? undefined : () => onAction({ ...entry, kind: 'rename' })}
         >
           <View style={styles.titleRow}>
             <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
@@ -71,7 +72,15 @@ export const LibraryRow = memo(function LibraryRow({
           <OverviewWaveform {...entry} />
         </PressTarget>
       </View>
-    </SwipeToDelete>
+    );
+  }
+
+  return (
+    <SwipeToDelete
+      itemId={audioFile.id}
+      renderRow={renderCard}
+      onDelete={() => onAction({ ...entry, kind: 'delete' })}
+    />
   );
 });
 

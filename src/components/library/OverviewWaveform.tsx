@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 import { loadBookmarkBounds } from '../../features/bookmarks/thunks';
@@ -12,6 +12,15 @@ import { useThunkResult } from '../useThunkResult';
 
 const OVERVIEW_HEIGHT = 36;
 
+// Keeps near-silence from being drawn as sound.
+const MINIMUM_FULL_SCALE_LEVEL = 16;
+
+/** Scales the loudest bar to full height, so that a quiet recording has a shape too. */
+function normalizeLevels(levels: Uint8Array): Uint8Array {
+  const loudestLevel = Math.max(MINIMUM_FULL_SCALE_LEVEL, ...levels);
+  return levels.map(level => (255 * level) / loudestLevel);
+}
+
 export function OverviewWaveform({ audioFile, bookmarkCount }: LibraryEntry): ReactElement {
   const { id, durationMs, lastPositionMs } = audioFile;
   const [{ width }, onLayout] = useLayoutSize();
@@ -22,6 +31,7 @@ export function OverviewWaveform({ audioFile, bookmarkCount }: LibraryEntry): Re
   const loadLevels = useCallback((signal: AbortSignal) => loadOverviewBars(id, signal), [id]);
   const loadMarkers = useCallback(() => loadBookmarkBounds(id), [id]);
   const levels = useThunkResult(loadLevels, options);
+  const normalizedLevels = useMemo(() => levels && normalizeLevels(levels), [levels]);
   const markers = useThunkResult(loadMarkers, { ...options, revision: bookmarkCount });
 
   return (
@@ -30,7 +40,7 @@ export function OverviewWaveform({ audioFile, bookmarkCount }: LibraryEntry): Re
         <Waveform
           axis={{ startMs: 0, endMs: durationMs, width }}
           height={OVERVIEW_HEIGHT}
-          levels={levels}
+          levels={normalizedLevels}
           durationMs={durationMs}
           bookmarks={markers ?? []}
           playheadMs={playheadMs}

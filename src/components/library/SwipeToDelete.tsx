@@ -1,6 +1,6 @@
 import { useRecyclingState } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { createStyleHook, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
@@ -11,10 +11,10 @@ interface SwipeToDeleteProps {
   /** The list reuses rows, and a row closes when this changes. */
   itemId: string;
   onDelete: () => void;
-  children: ReactNode;
+  renderRow: (isRevealed: boolean) => ReactNode;
 }
 
-export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps): ReactElement {
+export function SwipeToDelete({ itemId, onDelete, renderRow }: SwipeToDeleteProps): ReactElement {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isRevealed, setIsRevealed] = useRecyclingState(false, [itemId]);
@@ -46,16 +46,7 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
         </View>
       )}
     >
-      {children}
-      {/* Covers the row, so that the swipe or a tap on the open row does not activate it. */}
-      {isRevealed && (
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          style={StyleSheet.absoluteFill}
-          onPress={() => swipeableRef.current?.close()}
-        />
-      )}
+      {renderRow(isRevealed)}
     </Swipeable>
   );
 }

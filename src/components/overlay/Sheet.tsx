@@ -21,6 +21,7 @@ interface SheetProps {
   onRequestClose?: () => void;
   /** Replaces the Cancel button, and stays in view while `children` scroll. */
   footer?: ReactNode;
+  isScrollEnabled?: boolean;
   children: ReactNode;
 }
 
@@ -30,6 +31,7 @@ export function Sheet({
   subtitle,
   onRequestClose = () => overlay.closeOverlay(),
   footer = <Button label="Cancel" tone="neutral" onPress={onRequestClose} />,
+  isScrollEnabled = true,
   children,
 }: SheetProps): ReactElement {
   const styles = useStyles();
@@ -74,7 +76,11 @@ export function Sheet({
             )}
           </View>
         </GestureDetector>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <ScrollView
+          scrollEnabled={isScrollEnabled}
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
           {children}
         </ScrollView>
         <View style={styles.footer}>{footer}</View>

@@ -1,7 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import type { Bookmark } from '../../features/bookmarks/model';
 import { findCurrentBookmark } from '../../features/bookmarks/ordering';
 import { selectBookmarks } from '../../features/bookmarks/slice';
@@ -10,6 +9,7 @@ import { useAppSelector, usePlaybackPosition } from '../../store/hooks';
 import { useBottomPadding } from '../useBottomPadding';
 import { useLayoutSize } from '../useLayoutSize';
 import { BookmarkRow } from './BookmarkRow';
+import { useScrollToItem } from './useScrollToItem';
 
 export function BookmarkList({ onEdit }: { onEdit: (bookmarkId: string) => void }): ReactElement {
   const bookmarks = useAppSelector(selectBookmarks);
@@ -18,24 +18,16 @@ export function BookmarkList({ onEdit }: { onEdit: (bookmarkId: string) => void 
     positionMs => findCurrentBookmark(bookmarks, positionMs)?.id,
   );
   const listRef = useRef<FlashListRef<Bookmark>>(null);
+  const scrollToBookmark = useScrollToItem(listRef);
   const [{ height }, onLayout] = useLayoutSize();
-  const isMotionReduced = useReducedMotion();
   const bottomPadding = useBottomPadding();
-  const latestMarkIndex = useMemo(
-    () => bookmarks.findIndex(bookmark => bookmark.id === latestMarkId),
-    [bookmarks, latestMarkId],
-  );
 
   // Also runs when the height changes, because the quick actions shorten the list as they appear.
   useEffect(() => {
-    if (latestMarkIndex >= 0 && height > 0) {
-      void listRef.current?.scrollToIndex({
-        index: latestMarkIndex,
-        viewPosition: 0.5,
-        animated: !isMotionReduced,
-      });
+    if (latestMarkId !== null && height > 0) {
+      scrollToBookmark(latestMarkId);
     }
-  }, [height, isMotionReduced, latestMarkId, latestMarkIndex]);
+  }, [height, latestMarkId, scrollToBookmark]);
 
   return (
     <View style={styles.list} onLayout={onLayout}>
@@ -45,6 +37,7 @@ export function BookmarkList({ onEdit }: { onEdit: (bookmarkId: string) => void 
         keyExtractor={bookmark => bookmark.id}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={bottomPadding}
+        onLoad={() => currentId !== undefined && scrollToBookmark(currentId)}
         renderItem={({ item }) => (
           <BookmarkRow
             bookmark={item}

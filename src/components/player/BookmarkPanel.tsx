@@ -48,7 +48,7 @@ export const BookmarkPanel = memo(function BookmarkPanel(): ReactElement {
       ) : (
         <BookmarkListHeader bookmarkCount={bookmarkCount} />
       )}
-      {bookmarkCount > 0 ? (
+      {bookmarkCount > 0 && status !== 'failed' ? (
         <BookmarkList onEdit={showBookmarkDetail} />
       ) : (
         <View style={styles.message}>

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   finalizeBookmarkDeletion,
@@ -13,19 +13,9 @@ import { BottomBar } from '../BottomBar';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 
-const UNDO_PERIOD_MS = 15_000;
-
 export function UndoBar(): ReactElement | null {
   const dispatch = useAppDispatch();
   const lastDeleted = useAppSelector(selectLastDeleted);
-
-  useEffect(() => {
-    if (!lastDeleted) {
-      return undefined;
-    }
-    const timer = setTimeout(() => void dispatch(finalizeBookmarkDeletion()), UNDO_PERIOD_MS);
-    return () => clearTimeout(timer);
-  }, [dispatch, lastDeleted]);
 
   if (!lastDeleted) {
     return null;

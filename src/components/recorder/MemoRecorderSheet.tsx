@@ -106,7 +106,13 @@ function SessionSheet({ session }: { session: RecordingSession }): ReactElement 
   }
 
   return (
-    <Sheet overlay={overlay} footer={renderActions()} onRequestClose={handleCloseRequest}>
+    <Sheet
+      overlay={overlay}
+      footer={renderActions()}
+      // On iOS a scroll gesture pauses the recorder's progress, which looks like an interruption.
+      isScrollEnabled={status !== 'recording'}
+      onRequestClose={handleCloseRequest}
+    >
       {message ? <SheetMessage {...message} /> : <RecordingDisplay {...session} />}
     </Sheet>
   );

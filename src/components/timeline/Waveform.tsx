@@ -9,6 +9,7 @@ import Svg, { Path } from 'react-native-svg';
 import type { BookmarkBounds } from '../../features/bookmarks/model';
 import { usePalette } from '../../theme';
 import { clampNumber } from '../../utils/clampNumber';
+import type { Size } from '../useLayoutSize';
 import { convertTimeToX, layOutMarkers, type TimeAxis } from './geometry';
 import { buildBandsPath, buildBarsPath, buildVerticalLinesPath } from './svgPaths';
 
@@ -16,8 +17,8 @@ import { buildBandsPath, buildBarsPath, buildVerticalLinesPath } from './svgPath
 export const MARKER_LANE_HEIGHT = 7;
 export const BAND_EDGE_HEIGHT = 4;
 
-// Above this density the stems of the pins would hide the audio, so only their heads are drawn.
-const MINIMUM_WIDTH_PER_STEM = 20;
+// Above this density whole pins would hide the audio, so they become short ticks.
+const MINIMUM_WIDTH_PER_PIN = 20;
 
 interface WaveformProps {
   axis: TimeAxis;
@@ -47,8 +48,6 @@ export function Waveform({
     [levels, width, audioWidth, height],
   );
   const { tickXs, bands } = layOutMarkers(bookmarks, axis, MARKER_LANE_HEIGHT + 1);
-  const stemXs = tickXs.length * MINIMUM_WIDTH_PER_STEM <= width ? tickXs : [];
-  const pinHeadY = MARKER_LANE_HEIGHT / 2;
 
   const unplayedWidth = useDerivedValue(
     () => width - clampNumber(convertTimeToX(axis, playheadMs.get()), 0, width),
@@ -89,22 +88,29 @@ export function Waveform({
           {renderLayer(<Path {...track} stroke={colors.primary} strokeLinecap="round" />)}
         </Animated.View>
       </Animated.View>
-      {renderLayer(
-        <>
-          <Path
-            d={buildVerticalLinesPath(stemXs, pinHeadY, height)}
-            stroke={colors.marker}
-            strokeWidth={2}
-          />
-          <Path
-            d={buildVerticalLinesPath(tickXs, pinHeadY, pinHeadY)}
-            stroke={colors.marker}
-            strokeWidth={MARKER_LANE_HEIGHT}
-            strokeLinecap="round"
-          />
-        </>,
-      )}
+      {renderLayer(<Pins xs={tickXs} width={width} height={height} />)}
     </View>
+  );
+}
+
+function Pins({ xs, width, height }: Size & { xs: number[] }): ReactElement {
+  const { marker } = usePalette();
+  const isCrowded = xs.length * MINIMUM_WIDTH_PER_PIN > width;
+  const headY = MARKER_LANE_HEIGHT / 2;
+  return (
+    <>
+      <Path
+        d={buildVerticalLinesPath(xs, 0, isCrowded ? MARKER_LANE_HEIGHT : height)}
+        stroke={marker}
+        strokeWidth={2}
+      />
+      <Path
+        d={buildVerticalLinesPath(isCrowded ? [] : xs, headY, headY)}
+        stroke={marker}
+        strokeWidth={MARKER_LANE_HEIGHT}
+        strokeLinecap="round"
+      />
+    </>
   );
 }
 
