@@ -27,6 +27,11 @@ function createWorkletsPlugin(filter: { id: RegExp; code: RegExp }): Plugin {
   };
 }
 
+const libraryWorkletsPlugin = createWorkletsPlugin({
+  id: /react-native-(gesture-handler|reanimated|worklets)\/.*\.js$/,
+  code: /worklet|useAnimated|useDerivedValue/,
+});
+
 // A server that bundles dependencies replaces its whole cache, which would break another server.
 const cachePerPortPlugin: Plugin = {
   name: 'cache-per-port',
@@ -47,18 +52,14 @@ export default defineConfig({
       code: /worklet|react-native-(gesture-handler|reanimated)/,
     }),
   ],
+  build: { rolldownOptions: { moduleTypes: { '.js': 'jsx' }, plugins: [libraryWorkletsPlugin] } },
   optimizeDeps: {
     // sqlite-wasm locates its binary relative to its own module URL.
     exclude: ['@sqlite.org/sqlite-wasm'],
     rolldownOptions: {
       resolve: { extensions: EXTENSIONS },
       moduleTypes: { '.js': 'jsx' },
-      plugins: [
-        createWorkletsPlugin({
-          id: /react-native-(gesture-handler|reanimated|worklets)\/.*\.js$/,
-          code: /worklet|useAnimated|useDerivedValue/,
-        }),
-      ],
+      plugins: [libraryWorkletsPlugin],
     },
   },
 });
