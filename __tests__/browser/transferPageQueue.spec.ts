@@ -16,7 +16,7 @@ test.beforeEach(async ({ page, server, transferPage }) => {
 });
 
 test('shows the time left', async ({ transferPage }) => {
-  await expect(transferPage.getRow('book.m4b')).toContainText(/of 20 MB · \d+ (s|min) left/);
+  await expect(transferPage.getRow('book.m4b')).toContainText(/of 20 MB · (\d+ (s|min) )+left/);
 });
 
 test('queues the fourth file', async ({ page, transferPage }) => {
