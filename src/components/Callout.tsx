@@ -14,7 +14,7 @@ export function Callout({ icon, tone, message }: CalloutProps): ReactElement {
   const colors = usePalette();
   const { container, content } = tones[tone];
   return (
-    <View aria-live="polite" style={[styles.callout, { backgroundColor: colors[container] }]}>
+    <View style={[styles.callout, { backgroundColor: colors[container] }]}>
       <Icon name={icon} color={content} size={20} />
       <AppText variant="secondary" color={content} style={styles.message}>
         {message}

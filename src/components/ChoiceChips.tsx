@@ -32,6 +32,7 @@ export function ChoiceChips({
           role="radio"
           aria-checked={value === selectedValue}
           label={formatValue(value)}
+          accessibilityHint={label}
           size="chip"
           tone={value === selectedValue ? 'primary' : 'neutral'}
           style={[styles.chip, needsWrap && styles.thirdOfRow]}

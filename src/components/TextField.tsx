@@ -1,9 +1,21 @@
-import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { Pressable, TextInput, View, type TextInputProps } from 'react-native';
-import { createStyleHook, radii, spacing, typography, usePalette, type ColorName } from '../theme';
+import {
+  createStyleHook,
+  inputTextStyle,
+  radii,
+  spacing,
+  typography,
+  usePalette,
+  type ColorName,
+} from '../theme';
+import { AnnouncedText } from './AnnouncedText';
 import { AppText } from './AppText';
 
 const COUNTER_THRESHOLD_RATIO = 0.8;
+
+// Android ignores a keyboard request until a dialog's window has focus.
+const AUTO_FOCUS_DELAY_MS = 200;
 
 interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
@@ -18,6 +30,7 @@ export function TextField({
   errorMessage,
   backgroundColor = 'surfaceContainer',
   onFocusChange,
+  autoFocus = false,
   style,
   ...inputProps
 }: TextFieldProps): ReactElement {
@@ -28,6 +41,14 @@ export function TextField({
   const { value, maxLength } = inputProps;
   const isNearLimit =
     typeof maxLength === 'number' && value.length >= maxLength * COUNTER_THRESHOLD_RATIO;
+
+  useEffect(() => {
+    if (!autoFocus) {
+      return undefined;
+    }
+    const timer = setTimeout(() => inputRef.current?.focus(), AUTO_FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
 
   function changeFocus(nextIsFocused: boolean): void {
     setIsFocused(nextIsFocused);
@@ -74,9 +95,7 @@ export function TextField({
         />
       </Pressable>
       {errorMessage !== undefined && (
-        <AppText role="alert" variant="secondary" color="error">
-          {errorMessage}
-        </AppText>
+        <AnnouncedText role="alert" text={errorMessage} variant="secondary" color="error" />
       )}
     </View>
   );
@@ -95,7 +114,7 @@ const useStyles = createStyleHook(colors => ({
   invalidBox: { borderColor: colors.error },
   labelRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   input: {
-    ...typography.body.style,
+    ...inputTextStyle,
     color: colors.onSurface,
     padding: 0,
     textAlignVertical: 'top',

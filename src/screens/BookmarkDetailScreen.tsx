@@ -20,7 +20,7 @@ import { Keyboard } from 'react-native';
 export function BookmarkDetailScreen({
   navigation,
   route,
-}: ScreenProps<'BookmarkDetail'>): ReactElement | null {
+}: ScreenProps<'BookmarkDetail'>): ReactElement {
   const dispatch = useAppDispatch();
   const { bookmarkId } = route.params;
   const bookmark = useAppSelector(state => selectBookmark(state, bookmarkId));
@@ -35,7 +35,11 @@ export function BookmarkDetailScreen({
   }, [isDeleted, navigation]);
 
   if (isDeleted || durationMs === undefined) {
-    return null;
+    return (
+      <Screen>
+        <ScreenHeader title="Bookmark" onBack={() => navigation.goBack()} />
+      </Screen>
+    );
   }
   return (
     <Screen>

@@ -36,4 +36,7 @@ export const typography = {
   glyph: defineVariant(SEMI_BOLD, 12, 14, 1),
 };
 
+/** Has no line height, because iOS would draw the text of a single-line input too low. */
+export const inputTextStyle = { fontFamily: REGULAR, fontSize: typography.body.style.fontSize };
+
 export type TextVariantName = keyof typeof typography;

@@ -52,7 +52,7 @@ export function BookmarkForm({
           maxLength={MAX_TITLE_LENGTH}
           backgroundColor="surface"
           returnKeyType="done"
-          style={bookmark.title !== '' && typography.bodyStrong.style}
+          style={bookmark.title !== '' && styles.title}
           onChangeText={title => void dispatch(editBookmark(bookmark.id, { title }))}
           onFocusChange={isFocused => onFieldFocusChange('title', isFocused)}
         />
@@ -65,10 +65,12 @@ export function BookmarkForm({
           value={bookmark.note}
           maxLength={MAX_NOTE_LENGTH}
           backgroundColor="surface"
-          style={{
-            minHeight: MINIMUM_NOTE_HEIGHT,
-            maxHeight: Math.max(viewportHeight - NOTE_FRAME_HEIGHT, MINIMUM_NOTE_HEIGHT),
-          }}
+          style={[
+            styles.note,
+            {
+              maxHeight: Math.max(viewportHeight - NOTE_FRAME_HEIGHT, MINIMUM_NOTE_HEIGHT),
+            },
+          ]}
           onChangeText={note => void dispatch(editBookmark(bookmark.id, { note }))}
           onFocusChange={isFocused => onFieldFocusChange('note', isFocused)}
         />
@@ -80,4 +82,6 @@ export function BookmarkForm({
 
 const styles = StyleSheet.create({
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  title: { fontFamily: typography.bodyStrong.style.fontFamily },
+  note: { minHeight: MINIMUM_NOTE_HEIGHT, lineHeight: typography.body.style.lineHeight },
 });

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { selectBookmarks } from '../../features/bookmarks/slice';
 import { useAppSelector } from '../../store/hooks';
 import { createStyleHook, radii } from '../../theme';
-import { AppText } from '../AppText';
+import { AnnouncedText } from '../AnnouncedText';
 import { IconButton } from '../IconButton';
 
 interface BookmarkStepperProps {
@@ -26,9 +26,11 @@ export function BookmarkStepper({ bookmarkId, onSelect }: BookmarkStepperProps):
         disabled={!previous}
         onPress={() => previous && onSelect(previous.id)}
       />
-      <AppText aria-live="polite" variant="controlSmall" isTabular>
-        {index + 1} of {bookmarks.length}
-      </AppText>
+      <AnnouncedText
+        text={`${index + 1} of ${bookmarks.length}`}
+        variant="controlSmall"
+        isTabular
+      />
       <IconButton
         label="Next bookmark"
         icon="next"

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import type { BoundName } from '../../features/bookmarks/model';
 import { moveBookmarkBound, moveBoundToPlayhead } from '../../features/bookmarks/thunks';
 import { selectIsUnplayable } from '../../features/playback/slice';
@@ -14,6 +14,9 @@ import { PressTarget } from '../PressTarget';
 
 const NUDGE_MS = 1000;
 const BOUND_LABELS = { start: 'Start', end: 'End' };
+
+// Android's numeric keyboards have no colon. Its password keyboard has a row of digits.
+const TIME_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'visible-password';
 
 interface BoundEditorProps {
   bookmarkId: string;
@@ -75,7 +78,7 @@ export function BoundEditor({ bookmarkId, boundName, positionMs }: BoundEditorPr
           title={`${label} time`}
           fieldLabel="Time"
           initialText={timestamp}
-          keyboardType="numbers-and-punctuation"
+          keyboardType={TIME_KEYBOARD_TYPE}
           parseText={parseTimestamp}
           invalidMessage="Enter a time such as 1:05, 1:05.25 or 1:02:03, or seconds such as 65."
           onSave={moveToPosition}
@@ -88,8 +91,7 @@ export function BoundEditor({ bookmarkId, boundName, positionMs }: BoundEditorPr
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
-  // Takes nearly all spare width, so the chips stretch only once they wrap onto their own line.
-  time: { flexGrow: 100, justifyContent: 'center', borderRadius: radii.chip },
-  chips: { flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6, maxWidth: '100%' },
-  chip: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  time: { flexGrow: 1, justifyContent: 'center', borderRadius: radii.chip },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, maxWidth: '100%' },
+  chip: { paddingHorizontal: spacing.sm },
 });

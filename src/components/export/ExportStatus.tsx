@@ -4,6 +4,7 @@ import type { ExportSummary } from '../../features/export/model';
 import { spacing } from '../../theme';
 import { formatCount } from '../../utils/formatCount';
 import { Callout } from '../Callout';
+import { useAnnouncement } from '../useAnnouncement';
 
 interface ExportStatusProps {
   summary: ExportSummary | null;
@@ -41,6 +42,7 @@ function describeStatus({
 
 export function ExportStatus(props: ExportStatusProps): ReactElement | null {
   const status = describeStatus(props);
+  useAnnouncement(status?.message);
   return (
     status && (
       <View style={styles.status}>

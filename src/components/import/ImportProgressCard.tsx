@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ImportProgress } from '../../features/import/slice';
 import { spacing } from '../../theme';
+import { AnnouncedText } from '../AnnouncedText';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { ProgressBar } from '../ProgressBar';
@@ -16,10 +17,11 @@ export function ImportProgressCard({
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <View aria-live="polite" style={styles.text}>
-          <AppText variant="bodyStrong">
-            {isBatch ? `Importing ${fileIndex + 1} of ${fileCount}` : 'Importing'}
-          </AppText>
+        <View style={styles.text}>
+          <AnnouncedText
+            variant="bodyStrong"
+            text={isBatch ? `Importing ${fileIndex + 1} of ${fileCount}` : 'Importing'}
+          />
           <AppText variant="secondary" color="onSurfaceVariant" numberOfLines={1}>
             {fileName}
           </AppText>

@@ -19,7 +19,11 @@ export function SwipeToDelete({ itemId, onDelete, renderRow }: SwipeToDeleteProp
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isRevealed, setIsRevealed] = useRecyclingState(false, [itemId]);
 
-  useEffect(() => swipeableRef.current?.reset(), [itemId]);
+  useEffect(() => {
+    swipeableRef.current?.reset();
+    // reset leaves the tap-to-close gesture enabled, which would cancel every press on the row.
+    swipeableRef.current?.close();
+  }, [itemId]);
 
   function requestDeletion(): void {
     swipeableRef.current?.close();

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, spacing } from '../../theme';
+import { RetryingModal } from './RetryingModal';
 import type { Overlay } from './useOverlay';
 
 interface OverlayModalProps {
@@ -26,7 +27,7 @@ export function OverlayModal({
   const insets = useSafeAreaInsets();
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   return (
-    <Modal
+    <RetryingModal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -46,7 +47,7 @@ export function OverlayModal({
           {children}
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
-    </Modal>
+    </RetryingModal>
   );
 }
 

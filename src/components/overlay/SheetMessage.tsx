@@ -4,6 +4,7 @@ import { spacing, type Tone } from '../../theme';
 import type { GlyphName } from '../Icon';
 import { IconTile } from '../IconTile';
 import { MessageText } from '../MessageText';
+import { useAnnouncement } from '../useAnnouncement';
 
 export interface SheetMessageProps {
   icon: GlyphName;
@@ -13,8 +14,9 @@ export interface SheetMessageProps {
 }
 
 export function SheetMessage({ icon, tone, title, message }: SheetMessageProps): ReactElement {
+  useAnnouncement(title);
   return (
-    <View aria-live="polite" style={styles.content}>
+    <View style={styles.content}>
       <IconTile icon={icon} tone={tone} size={56} />
       <MessageText title={title} message={message} />
     </View>

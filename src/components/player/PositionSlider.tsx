@@ -5,7 +5,10 @@ import { useAppDispatch, usePlaybackPosition } from '../../store/hooks';
 import { formatTimestamp } from '../../utils/formatTime';
 
 const STEP_SEC = 5;
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const ACTIONS = [
+  { name: 'increment', label: `Forward ${STEP_SEC} seconds` },
+  { name: 'decrement', label: `Back ${STEP_SEC} seconds` },
+];
 
 /** Presents `children` to a screen reader as one adjustable control for the position. */
 export function PositionSlider({

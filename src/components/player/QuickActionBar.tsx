@@ -8,7 +8,7 @@ import { startRecording } from '../../features/recording/thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme';
 import { formatTimestamp } from '../../utils/formatTime';
-import { AppText } from '../AppText';
+import { AnnouncedText } from '../AnnouncedText';
 import { BottomBar } from '../BottomBar';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
@@ -35,15 +35,13 @@ export function QuickActionBar({ bookmark, onEdit }: QuickActionBarProps): React
   return (
     <BottomBar style={styles.bar}>
       <View style={styles.actions}>
-        <AppText
-          aria-live="polite"
+        <AnnouncedText
+          text={`Marked at ${formatTimestamp(bookmark.startMs)}`}
           variant="control"
           isTabular
           numberOfLines={2}
           style={styles.status}
-        >
-          Marked at {formatTimestamp(bookmark.startMs)}
-        </AppText>
+        />
         <Button
           label="Undo"
           size="chip"

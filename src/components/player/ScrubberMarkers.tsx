@@ -1,11 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import { selectBookmarks } from '../../features/bookmarks/slice';
-import { useAppSelector } from '../../store/hooks';
 import { usePalette } from '../../theme';
 import { clampNumber } from '../../utils/clampNumber';
 import { layOutMarkers, type TimeAxis } from '../timeline/geometry';
 import { buildBandsPath, buildVerticalLinesPath } from '../timeline/svgPaths';
+import { useVisibleBookmarks } from './useVisibleBookmarks';
 
 export const MARKERS_HEIGHT = 19;
 export const BAND_TOP = 14;
@@ -19,7 +18,7 @@ export const ScrubberMarkers = memo(function ScrubberMarkers({
   axis: TimeAxis;
 }): ReactElement {
   const colors = usePalette();
-  const { tickXs, bands } = layOutMarkers(useAppSelector(selectBookmarks), axis, 2 * TICK_WIDTH);
+  const { tickXs, bands } = layOutMarkers(useVisibleBookmarks(), axis, 2 * TICK_WIDTH);
   const visibleTickXs = tickXs.map(x =>
     clampNumber(x, TICK_WIDTH / 2, axis.width - TICK_WIDTH / 2),
   );

@@ -8,7 +8,7 @@ import { selectLastDeleted } from '../../features/bookmarks/slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme';
 import { formatCount } from '../../utils/formatCount';
-import { AppText } from '../AppText';
+import { AnnouncedText } from '../AnnouncedText';
 import { BottomBar } from '../BottomBar';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
@@ -23,11 +23,15 @@ export function UndoBar(): ReactElement | null {
   const memoCount = lastDeleted.memos.length;
   return (
     <BottomBar style={styles.bar}>
-      <AppText aria-live="polite" variant="control" style={styles.status}>
-        {memoCount > 0
-          ? `Bookmark and ${formatCount(memoCount, 'memo')} deleted`
-          : 'Bookmark deleted'}
-      </AppText>
+      <AnnouncedText
+        text={
+          memoCount > 0
+            ? `Bookmark and ${formatCount(memoCount, 'memo')} deleted`
+            : 'Bookmark deleted'
+        }
+        variant="control"
+        style={styles.status}
+      />
       <Button
         label="Undo"
         size="chip"

@@ -1,9 +1,8 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
-import { selectBookmarks } from '../../features/bookmarks/slice';
-import { useAppSelector } from '../../store/hooks';
 import { BAR_PITCH, RangeWaveform } from '../timeline/RangeWaveform';
+import { useVisibleBookmarks } from './useVisibleBookmarks';
 
 /** More than half of the widest viewport, so one tile on each side always fills it. */
 export const TILE_WIDTH = 75 * BAR_PITCH;
@@ -27,7 +26,7 @@ export const WaveformTile = memo(function WaveformTile({
   tileIndex,
   playheadMs,
 }: WaveformTileProps): ReactElement {
-  const bookmarks = useAppSelector(selectBookmarks);
+  const bookmarks = useVisibleBookmarks();
   const startMs = tileIndex * TILE_WIDTH * msPerPoint;
   const axis = useMemo(
     () => ({ startMs, endMs: startMs + TILE_WIDTH * msPerPoint, width: TILE_WIDTH }),

@@ -3,13 +3,14 @@ import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { selectPendingRange } from '../../features/marking/slice';
-import { useAppSelector, usePlaybackPosition } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { createStyleHook } from '../../theme';
 import { AnimatedSpan, type SpanEdges } from '../timeline/AnimatedSpan';
 import { PlayheadLine } from '../timeline/PlayheadLine';
 import type { Playhead } from '../timeline/usePlayhead';
 import { BAND_EDGE_HEIGHT, MARKER_LANE_HEIGHT } from '../timeline/Waveform';
 import type { Size } from '../useLayoutSize';
+import { useTileIndexes } from './useTileIndexes';
 import { TILE_WIDTH, WaveformTile } from './WaveformTile';
 
 interface ZoomedWaveformProps {
@@ -27,12 +28,7 @@ export function ZoomedWaveform({ playhead, ...tileProps }: ZoomedWaveformProps):
   const { positionMs, dragToPosition, finishDrag } = playhead;
   const centerX = size.width / 2;
 
-  const tileDurationMs = TILE_WIDTH * msPerPoint;
-  const centerIndex = usePlaybackPosition(currentMs => Math.floor(currentMs / tileDurationMs));
-  // Tiles load in this order, so the audio under the playhead appears first.
-  const tileIndexes = [centerIndex, centerIndex + 1, centerIndex - 1].filter(
-    index => index >= 0 && index * tileDurationMs < durationMs,
-  );
+  const tileIndexes = useTileIndexes(TILE_WIDTH * msPerPoint, durationMs);
 
   const markInMs = useAppSelector(selectPendingRange)?.startMs;
   const pendingEdges = useDerivedValue<SpanEdges>(() => [

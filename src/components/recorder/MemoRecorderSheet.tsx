@@ -8,7 +8,7 @@ import {
 } from '../../features/recording/thunks';
 import { openSystemSettings } from '../../features/settings/thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { AppText } from '../AppText';
+import { AnnouncedText } from '../AnnouncedText';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { Sheet } from '../overlay/Sheet';
@@ -52,9 +52,7 @@ function SessionSheet({ session }: { session: RecordingSession }): ReactElement 
     if (hasUnsavedRecording && isConfirmingDiscard) {
       return (
         <>
-          <AppText role="alert" variant="control" isCentered>
-            Discard this recording?
-          </AppText>
+          <AnnouncedText role="alert" text="Discard this recording?" variant="control" isCentered />
           <ButtonRow>
             <Button label="Keep it" tone="neutral" onPress={() => setIsConfirmingDiscard(false)} />
             <Button

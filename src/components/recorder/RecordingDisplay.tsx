@@ -39,7 +39,6 @@ export function RecordingDisplay({ bookmarkId, status }: RecordingSession): Reac
         {isRecording && <View style={styles.dot} />}
         <AppText
           role="heading"
-          aria-live="polite"
           variant="controlSmall"
           color={isRecording ? 'error' : 'onSurfaceVariant'}
         >

@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
-import { createStyleHook, radii, spacing, typography, usePalette } from '../../theme';
+import {
+  createStyleHook,
+  inputTextStyle,
+  radii,
+  spacing,
+  typography,
+  usePalette,
+} from '../../theme';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 
@@ -54,7 +61,7 @@ const useStyles = createStyleHook(colors => ({
     backgroundColor: colors.surfaceContainer,
   },
   input: {
-    ...typography.body.style,
+    ...inputTextStyle,
     flex: 1,
     minWidth: 0,
     minHeight: 52,

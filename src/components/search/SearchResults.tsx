@@ -5,7 +5,7 @@ import { parseSearchTerms } from '../../features/search/model';
 import { selectEntriesMatchingTitle } from '../../features/search/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme';
-import { AppText } from '../AppText';
+import { AnnouncedText } from '../AnnouncedText';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { ExportSheet } from '../export/ExportSheet';
@@ -60,9 +60,7 @@ export function SearchResults({ query, onAction }: SearchResultsProps): ReactEle
       case 'summary':
         return (
           <View style={styles.summary}>
-            <AppText aria-live="polite" variant="secondary" color="onSurfaceVariant">
-              {item.text}
-            </AppText>
+            <AnnouncedText text={item.text} variant="secondary" color="onSurfaceVariant" />
             <Button
               label="Export these"
               icon="export"

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createStyleHook, radii } from '../../theme';
+import { MARKER_LANE_HEIGHT } from './Waveform';
 
 const LINE_WIDTH = 3;
 
@@ -13,7 +14,8 @@ export function PlayheadLine({ x }: { x: number }): ReactElement {
 const useStyles = createStyleHook(colors => ({
   line: {
     position: 'absolute',
-    top: 0,
+    // Starts below the marker lane, so that a pin under the playhead still shows.
+    top: MARKER_LANE_HEIGHT + 2,
     bottom: 0,
     width: LINE_WIDTH,
     borderRadius: radii.full,

@@ -88,7 +88,7 @@ export function Waveform({
           {renderLayer(<Path {...track} stroke={colors.primary} strokeLinecap="round" />)}
         </Animated.View>
       </Animated.View>
-      {renderLayer(<Pins xs={tickXs} width={width} height={height} />)}
+      <Pins xs={tickXs} width={width} height={height} />
     </View>
   );
 }
@@ -97,20 +97,23 @@ function Pins({ xs, width, height }: Size & { xs: number[] }): ReactElement {
   const { marker } = usePalette();
   const isCrowded = xs.length * MINIMUM_WIDTH_PER_PIN > width;
   const headY = MARKER_LANE_HEIGHT / 2;
+  // Extends past both ends, so that the head of a pin at either end is whole.
+  const margin = MARKER_LANE_HEIGHT;
+  const pinXs = xs.map(x => x + margin);
   return (
-    <>
+    <Svg width={width + 2 * margin} height={height} style={[styles.layer, { left: -margin }]}>
       <Path
-        d={buildVerticalLinesPath(xs, 0, isCrowded ? MARKER_LANE_HEIGHT : height)}
+        d={buildVerticalLinesPath(pinXs, 0, isCrowded ? MARKER_LANE_HEIGHT : height)}
         stroke={marker}
         strokeWidth={2}
       />
       <Path
-        d={buildVerticalLinesPath(isCrowded ? [] : xs, headY, headY)}
+        d={buildVerticalLinesPath(isCrowded ? [] : pinXs, headY, headY)}
         stroke={marker}
         strokeWidth={MARKER_LANE_HEIGHT}
         strokeLinecap="round"
       />
-    </>
+    </Svg>
   );
 }
 

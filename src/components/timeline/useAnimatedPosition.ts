@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import {
   Easing,
@@ -27,7 +28,8 @@ function selectDisplayedRate(state: RootState): number {
 /** The playback position on the UI thread, advancing every frame between progress events. */
 export function useAnimatedPosition(durationMs: number): SharedValue<number> {
   const { positionTracker } = useAppStore();
-  const rate = useAppSelector(selectDisplayedRate);
+  const isFocused = useIsFocused();
+  const rate = useAppSelector(state => (isFocused ? selectDisplayedRate(state) : 0));
   const animatedPositionMs = useSharedValue(positionTracker.getPositionMs());
 
   useEffect(() => {

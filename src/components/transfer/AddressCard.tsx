@@ -10,6 +10,12 @@ import { Footnote } from '../Footnote';
 import { IconTile } from '../IconTile';
 import { MessageText } from '../MessageText';
 import { Spinner } from '../Spinner';
+import { useAnnouncement } from '../useAnnouncement';
+
+const STATE_BADGES = {
+  starting: { label: 'Starting', icon: 'pending', tone: 'neutral' },
+  running: { label: 'Running', icon: 'wifi', tone: 'primaryTonal' },
+} as const;
 
 const INACTIVE_MESSAGES = {
   noWifi: {
@@ -37,34 +43,29 @@ const INACTIVE_MESSAGES = {
 export function AddressCard(): ReactElement {
   const styles = useStyles();
   const { state, address, port, accessCode } = useAppSelector(selectTransferSession);
+  const originParts = ['http://', address, `:${port}`];
+  const url = `${originParts.join('')}/${accessCode}`;
+  const isInactive = state !== 'running' && state !== 'starting';
+  useAnnouncement(isInactive ? INACTIVE_MESSAGES[state].title : STATE_BADGES[state].label);
 
-  if (state !== 'running' && state !== 'starting') {
+  if (isInactive) {
     const { icon, tone, title, message } = INACTIVE_MESSAGES[state];
     return (
-      <Card aria-live="polite" style={styles.card}>
+      <Card style={styles.card}>
         <IconTile icon={icon} tone={tone} size={56} />
         <MessageText title={title} message={message} />
       </Card>
     );
   }
-  const originParts = ['http://', address, `:${port}`];
   return (
-    <Card aria-live="polite" style={styles.card}>
-      {state === 'running' ? (
-        <Badge label="Running" icon="wifi" tone="primaryTonal" />
-      ) : (
-        <Badge label="Starting" icon="pending" tone="neutral" />
-      )}
+    <Card style={styles.card}>
+      <Badge {...STATE_BADGES[state]} />
       <AppText variant="secondary" color="onSurfaceVariant" isCentered>
         On your computer, open a browser and go to
       </AppText>
       {state === 'running' ? (
         // Separate parts, so that the address wraps between them and never inside a number.
-        <View
-          accessible
-          aria-label={`${originParts.join('')}/${accessCode}`}
-          style={styles.address}
-        >
+        <View accessible aria-label={url} style={styles.address}>
           {originParts.map(part => (
             <AppText key={part} variant="title">
               {part}
