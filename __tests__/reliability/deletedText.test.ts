@@ -4,12 +4,15 @@ import { editBookmark } from '../../src/features/bookmarks/thunks';
 import { deleteAudioFile, renameAudioFile } from '../../src/features/library/thunks';
 import { deleteMemo } from '../../src/features/memos/thunks';
 import { openAudioFile } from '../../src/features/playback/loadThunks';
+import { togglePlayback } from '../../src/features/playback/transportThunks';
+import { startRecording } from '../../src/features/recording/thunks';
+import { searchBookmarks } from '../../src/features/search/thunks';
 import {
   createAudioFileFixture,
   createBookmarkFixture,
   createMemoFixture,
 } from '../../test/factories';
-import { launchWithLibrary, type TestApp } from '../../test/launchApp';
+import { advanceTime, launchWithLibrary, relaunchApp, type TestApp } from '../../test/launchApp';
 
 // Defined by SqliteEnvironment.
 declare const sqlite3: Sqlite3Static;
@@ -46,6 +49,20 @@ async function launchWithWords() {
   });
   await app.dispatch(openAudioFile(audioFile.id));
   return app;
+}
+
+/** Imitates the remnants that the phone's SQLite 3.53 leaves, and that this later version does not. */
+async function launchWithoutSecureDeletion() {
+  const app = await launchWithWords();
+  await app.database.executeScript(`
+    PRAGMA secure_delete = OFF;
+    INSERT INTO bookmark_search (bookmark_search, rank) VALUES ('secure-delete', 0)`);
+  return app;
+}
+
+function enterBackground(app: TestApp) {
+  app.appLifecycle.changeState('background');
+  return advanceTime();
 }
 
 function listFragments(word: string) {
@@ -90,7 +107,7 @@ test('finds the journal during a transaction', async () => {
   expect(await listLogSuffixes(app)).toEqual(['-journal']);
 });
 
-test.each([
+describe.each([
   ['a deleted file', deleteAudioFile(audioFile), []],
   ['a deleted bookmark', deleteBookmark(bookmark.id), ['fileTitle']],
   ['a deleted memo', deleteMemo(memo), ['fileTitle', 'title', 'note']],
@@ -105,12 +122,23 @@ test.each([
     editBookmark(bookmark.id, { note: 'A' }),
     ['fileTitle', 'title', 'transcript'],
   ],
-])('leaves no fragment of %s in the database file', async (_name, thunk, expectedFields) => {
-  const app = await launchWithWords();
+])('%s', (_name, thunk, expectedFields) => {
+  test('leaves no fragment in the database file', async () => {
+    const app = await launchWithWords();
 
-  await app.dispatch(thunk);
+    await app.dispatch(thunk);
 
-  expect(listRecoverableFields(app)).toEqual(expectedFields);
+    expect(listRecoverableFields(app)).toEqual(expectedFields);
+  });
+
+  test('is removed by compaction if secure deletion misses it', async () => {
+    const app = await launchWithoutSecureDeletion();
+    await app.dispatch(thunk);
+
+    await enterBackground(app);
+
+    expect(listRecoverableFields(app)).toEqual(expectedFields);
+  });
 });
 
 test('leaves no fragment of a note that was saved letter by letter and then cleared', async () => {
@@ -130,4 +158,50 @@ test('leaves no journal or write-ahead log after a deletion', async () => {
   await app.dispatch(deleteAudioFile(audioFile));
 
   expect(await listLogSuffixes(app)).toEqual([]);
+});
+
+describe('compaction', () => {
+  test('runs in the next launch after a termination', async () => {
+    const app = await launchWithoutSecureDeletion();
+    await app.dispatch(deleteAudioFile(audioFile));
+
+    await enterBackground(await relaunchApp(app));
+
+    expect(listRecoverableFields(app)).toEqual([]);
+  });
+
+  test('keeps the remaining bookmarks searchable', async () => {
+    const app = await launchWithWords();
+    await app.dispatch(deleteAudioFile(audioFile));
+
+    await enterBackground(app);
+
+    expect((await app.dispatch(searchBookmarks('zug', 100)))?.matches).toHaveLength(40);
+  });
+
+  test('does not run again after text has only been added', async () => {
+    const app = await launchWithWords();
+    await app.dispatch(deleteMemo(memo));
+    await enterBackground(app);
+    app.appLifecycle.changeState('foreground');
+    await app.dispatch(editBookmark(bookmark.id, { title: `${WORDS.title} 2` }));
+    const executeScript = jest.spyOn(app.database, 'executeScript');
+
+    await enterBackground(app);
+
+    expect(executeScript).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    ['playback', togglePlayback()],
+    ['a recording', startRecording(bookmark.id)],
+  ])('is postponed by %s', async (_name, thunk) => {
+    const app = await launchWithoutSecureDeletion();
+    await app.dispatch(deleteMemo(memo));
+    await app.dispatch(thunk);
+
+    await enterBackground(app);
+
+    expect(listRecoverableFields(app)).toContain('transcript');
+  });
 });

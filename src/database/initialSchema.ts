@@ -144,5 +144,30 @@ const SEARCH_INDEX = `
   BEGIN ${buildMemoTextUpdate('old.bookmark_id')} END;
 `;
 
+const REQUEST_COMPACTION =
+  'BEGIN INSERT INTO compaction_request VALUES (1) ON CONFLICT DO NOTHING; END;';
+
+// Has one row from a deletion of text until compactDatabase runs, which can be in a later launch.
+const COMPACTION_REQUEST = `
+  CREATE TABLE compaction_request (id INTEGER PRIMARY KEY CHECK (id = 1)) STRICT;
+
+  CREATE TRIGGER audio_files_compact_delete AFTER DELETE ON audio_files ${REQUEST_COMPACTION}
+  CREATE TRIGGER bookmarks_compact_delete AFTER DELETE ON bookmarks ${REQUEST_COMPACTION}
+  CREATE TRIGGER voice_memos_compact_delete AFTER DELETE ON voice_memos ${REQUEST_COMPACTION}
+
+  CREATE TRIGGER audio_files_compact_update AFTER UPDATE OF title ON audio_files
+  ${REQUEST_COMPACTION}
+
+  CREATE TRIGGER bookmarks_compact_update AFTER UPDATE OF title, note ON bookmarks
+  WHEN instr(new.title, old.title) = 0 OR instr(new.note, old.note) = 0
+  ${REQUEST_COMPACTION}
+`;
+
 export const INITIAL_SCHEMA =
-  AUDIO_FILES + BOOKMARKS + VOICE_MEMOS + SETTINGS + WAVEFORM_CACHE + SEARCH_INDEX;
+  AUDIO_FILES +
+  BOOKMARKS +
+  VOICE_MEMOS +
+  SETTINGS +
+  WAVEFORM_CACHE +
+  SEARCH_INDEX +
+  COMPACTION_REQUEST;

@@ -1,8 +1,10 @@
+import { compactDatabase } from '../../database/compactDatabase';
 import type { AppDispatch, RootState, ThunkServices } from '../../store/types';
 import { selectIsBackupTaskRunning } from '../backup/slice';
-import { selectIsRecording } from '../recording/slice';
+import { selectIsPlaying } from '../playback/slice';
+import { selectIsRecording, selectRecordingSession } from '../recording/slice';
 import { selectIsTransferActive } from '../transfer/slice';
-import { lifecycleStateChanged } from './slice';
+import { lifecycleStateChanged, selectIsAppReady, selectIsInForeground } from './slice';
 
 const KEEP_AWAKE_TAG = 'hearmark';
 
@@ -13,9 +15,20 @@ function selectNeedsScreenOn(state: RootState): boolean {
   );
 }
 
+// Compaction blocks the database, so it must not run while a bookmark or a memo may need saving.
+function selectIsIdleInBackground(state: RootState): boolean {
+  return (
+    selectIsAppReady(state) &&
+    !selectIsInForeground(state) &&
+    !selectIsPlaying(state) &&
+    !selectNeedsScreenOn(state) &&
+    selectRecordingSession(state) === null
+  );
+}
+
 export function attachLifecycleListeners(
   dispatch: AppDispatch,
-  { appLifecycle, keepAwake, stateObserver }: ThunkServices,
+  { appLifecycle, database, keepAwake, logger, stateObserver }: ThunkServices,
 ): void {
   dispatch(lifecycleStateChanged(appLifecycle.getState()));
   appLifecycle.subscribe(lifecycleState => dispatch(lifecycleStateChanged(lifecycleState)));
@@ -23,4 +36,8 @@ export function attachLifecycleListeners(
   stateObserver.watchValue(selectNeedsScreenOn, needsScreenOn =>
     needsScreenOn ? keepAwake.acquireLock(KEEP_AWAKE_TAG) : keepAwake.releaseLock(KEEP_AWAKE_TAG),
   );
+
+  stateObserver.watchCondition(selectIsIdleInBackground, () => {
+    compactDatabase(database).catch(error => logger.logError('compactDatabase failed', error));
+  });
 }
