@@ -25,7 +25,7 @@
 
     <activity
       android:name=".MainActivity"
-      android:configChanges="assetsPaths|keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+      android:configChanges="assetsPaths|fontScale|keyboard|keyboardHidden|layoutDirection|locale|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
       android:exported="true"
       android:launchMode="singleTask"
       android:screenOrientation="portrait"
