@@ -50,6 +50,6 @@ export interface TransferServer extends EventSource<TransferEvent> {
   stop(): Promise<void>;
   /** Sends the response of an upload: success, or `errorMessage` for the page to show. */
   completeUpload(uploadId: string, errorMessage: string | null): void;
-  /** Stops the server after `timeoutMs`, even if JavaScript is suspended. Null cancels that. */
+  /** Stops the running server after `timeoutMs`, even if JavaScript is suspended. Null cancels. */
   setStopTimeout(timeoutMs: number | null): void;
 }
