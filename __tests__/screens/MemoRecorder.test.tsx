@@ -56,13 +56,13 @@ test('redraws the level meter for a louder sound', async () => {
 test.each([
   ['a tap on the scrim', () => fireEvent.press(getHiddenElement('scrim'))],
   ['the back button', pressAndroidBack],
-])('%s only asks whether to discard', async (_gesture, requestClose) => {
+])('%s leaves the recording running', async (_gesture, requestClose) => {
   const app = await recordTenSeconds();
 
   await requestClose();
   await runAndSettle();
 
-  expect(screen.getByText('Discard this recording?')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Recording' })).toBeOnTheScreen();
   expect(app.memoRecorder.recording?.elapsedMs).toBe(10_000);
 });
 

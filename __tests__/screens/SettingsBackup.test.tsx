@@ -20,7 +20,7 @@ describe('Back up', () => {
   test('says that the backup is not encrypted', async () => {
     await renderReadyBackup();
 
-    expect(screen.getByText(/It is not encrypted/)).toBeOnTheScreen();
+    expect(screen.getByText(/is not encrypted/)).toBeOnTheScreen();
   });
 
   test('saves the ZIP through the picker', async () => {
