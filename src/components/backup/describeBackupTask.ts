@@ -45,7 +45,7 @@ export function describeBackupTask(task: BackupTask): SheetMessageProps {
         icon: 'check',
         tone: 'primaryTonal',
         title: 'Backup ready',
-        message: `Your audio, bookmarks and memos are in one ${formatFileSize(task.archive.sizeBytes)} ZIP file. It is not encrypted, so keep it somewhere private.`,
+        message: `This ${formatFileSize(task.archive.sizeBytes)} ZIP is not encrypted, so keep it somewhere private. It holds your audio, bookmarks and memos.`,
       };
     case 'restored':
       return {

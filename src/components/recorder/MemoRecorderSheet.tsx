@@ -39,10 +39,10 @@ function SessionSheet({ session }: { session: RecordingSession }): ReactElement 
     }
   }, [closeOverlay, status]);
 
-  // The scrim and the back button at most ask the question, so they never discard a recording.
+  // The scrim and the back button never close the sheet over an unsaved recording.
   function handleCloseRequest(): void {
     if (hasUnsavedRecording) {
-      setIsConfirmingDiscard(!isConfirmingDiscard);
+      setIsConfirmingDiscard(false);
     } else if (message) {
       closeOverlay();
     }
