@@ -7,7 +7,9 @@ import {
   beginUpload,
   CLOSING_DELIMITER,
   fetchText,
+  formatPartHead,
   formatUploadHead,
+  MULTIPART_TYPE,
   openConnection,
   uploadFiles,
 } from '../../test/transfer-server/httpClient';
@@ -131,6 +133,22 @@ test('responds with one line for each file of a request, up to the first failure
   expect(response).toEqual({
     status: 415,
     body: "Added to Library\nAdded to Library\nThis isn't an audio file\n",
+  });
+});
+
+test('keeps the line of an added file when the next part is malformed', async () => {
+  const server = await startServer();
+  const malformedPart = '\r\n--boundary\r\nnot a header\r\n\r\n';
+
+  const response = await fetchText(`${server.url}/upload`, {
+    method: 'POST',
+    headers: { 'Content-Type': MULTIPART_TYPE },
+    body: `${formatPartHead('talk.mp3')}audio${malformedPart}${CLOSING_DELIMITER}`,
+  });
+
+  expect(response).toEqual({
+    status: 400,
+    body: "Added to Library\nYour phone couldn't read this upload. Use the transfer page or curl -F.\n",
   });
 });
 
