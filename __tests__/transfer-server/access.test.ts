@@ -60,13 +60,24 @@ test.each(['/', '/favicon.ico'])('does not count %s as a wrong code', async path
   expect(response.status).toBe(200);
 });
 
-test('unblocks a client on restart', async () => {
+test('keeps a client blocked when the server rebinds with the same code', async () => {
   const server = await startServer();
   await repeatRequest(`${server.origin}/111111`, 10);
   await server.stop();
   await server.start();
 
   const response = await fetchText(server.url);
+
+  expect(response.status).toBe(429);
+});
+
+test('unblocks a client when the server restarts with a new code', async () => {
+  const server = await startServer();
+  await repeatRequest(`${server.origin}/111111`, 10);
+  await server.stop();
+  await server.start({ accessCode: '007007' });
+
+  const response = await fetchText(`${server.origin}/007007`);
 
   expect(response.status).toBe(200);
 });
