@@ -29,6 +29,12 @@ test.each([
   expect(formatExcerpt(query, text)).toBe(expectedExcerpt);
 });
 
+test('keeps the start of a text whose match is visible', () => {
+  expect(formatExcerpt('budget', 'First mention of the harbour budget')).toBe(
+    'First mention of the harbour [budget]',
+  );
+});
+
 test('starts at a word shortly before a late match', () => {
   const text = 'Use this right after the intro, and ask the council for the original budget.';
 
@@ -36,7 +42,7 @@ test('starts at a word shortly before a late match', () => {
 });
 
 test('shows a late match that no word precedes', () => {
-  expect(formatExcerpt('?', `${'.'.repeat(40)}? Next`)).toBe('…[?] Next');
+  expect(formatExcerpt('?', `${'.'.repeat(50)}? Next`)).toBe('…[?] Next');
 });
 
 test('ends a long text at a word', () => {

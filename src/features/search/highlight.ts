@@ -3,6 +3,8 @@ import type { AnnotatedBookmark } from '../bookmarks/annotatedBookmarks';
 import { findMatchSpans } from './matchSpans';
 import { WORD_PATTERN } from './normalizeSearchText';
 
+// A match that starts within this many characters is visible in two lines without an ellipsis.
+const VISIBLE_LENGTH = 40;
 const CONTEXT_LENGTH = 24;
 const EXCERPT_LENGTH = 200;
 
@@ -40,7 +42,7 @@ export function createExcerpt(text: string, terms: readonly string[]): TextSegme
   const firstMatchIndex = spans[0]?.startIndex ?? 0;
   const contextIndex = wordIndexes.find(index => index >= firstMatchIndex - CONTEXT_LENGTH);
   const excerptStart =
-    firstMatchIndex > CONTEXT_LENGTH ? Math.min(contextIndex ?? Infinity, firstMatchIndex) : 0;
+    firstMatchIndex > VISIBLE_LENGTH ? Math.min(contextIndex ?? Infinity, firstMatchIndex) : 0;
   const excerptEnd =
     wordIndexes.find(index => index > excerptStart + EXCERPT_LENGTH) ?? line.length;
 
