@@ -44,3 +44,22 @@ export function createRowIdFilter(rowIds: readonly number[]): BookmarkFilter {
     parameters: [JSON.stringify(rowIds)],
   };
 }
+
+/**
+ * Runs a write that changes many bookmarks. FTS5 takes milliseconds to erase one row securely, so
+ * this suspends the erasure and rebuilds the index instead, which also leaves no deleted text.
+ */
+export async function runWithIndexRebuild<Result>(
+  transaction: SqlExecutor,
+  writeRows: () => Promise<Result>,
+): Promise<Result> {
+  await transaction.executeScript(
+    "INSERT INTO bookmark_search (bookmark_search, rank) VALUES ('secure-delete', 0)",
+  );
+  const result = await writeRows();
+  await transaction.executeScript(`
+    INSERT INTO bookmark_search (bookmark_search) VALUES ('rebuild');
+    INSERT INTO bookmark_search (bookmark_search, rank) VALUES ('secure-delete', 1);
+  `);
+  return result;
+}
