@@ -42,5 +42,6 @@ function formatRecord({ fileTitle, bookmark, memos }: AnnotatedBookmark): string
 }
 
 export function formatCsv(rows: readonly AnnotatedBookmark[]): string {
-  return BYTE_ORDER_MARK + [HEADER, ...rows.map(formatRecord)].join(LINE_END) + LINE_END;
+  // The empty last item ends the last line, without a second copy of the whole text.
+  return [BYTE_ORDER_MARK + HEADER, ...rows.map(formatRecord), ''].join(LINE_END);
 }
