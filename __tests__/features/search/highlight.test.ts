@@ -41,6 +41,12 @@ test('starts at a word shortly before a late match', () => {
   expect(formatExcerpt('budget', text)).toBe('…for the original [budget].');
 });
 
+test('shows the longest word of the query, not an earlier common one', () => {
+  const text = 'Use this right after the intro, and ask the council for the original budget.';
+
+  expect(formatExcerpt('the budget', text)).toBe('…for [the] original [budget].');
+});
+
 test('shows a late match that no word precedes', () => {
   expect(formatExcerpt('?', `${'.'.repeat(50)}? Next`)).toBe('…[?] Next');
 });
@@ -57,6 +63,7 @@ describe('the passage under a result', () => {
   test.each([
     ['budget', { source: 'note', text: 'Budget draft' }],
     ['vote', { source: 'memo', text: 'Budget vote' }],
+    ['budget vote', { source: 'memo', text: 'Budget vote' }],
     ['mayor', { source: 'note', text: 'Budget draft' }],
   ])('for %j is %j', (query, expectedPassage) => {
     const row = createRowFixture({ title: 'Mayor', note: 'Budget draft', memos: MEMOS });

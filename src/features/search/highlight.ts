@@ -18,7 +18,16 @@ interface Passage {
   text: string;
 }
 
-/** The note or transcript that contains a term or, if only the title does, the first with text. */
+/** The first of the items with the highest score. */
+function findHighestScoring<Item>(
+  items: readonly Item[],
+  getScore: (item: Item) => number,
+): Item | undefined {
+  const scores = items.map(getScore);
+  return items[scores.indexOf(Math.max(...scores))];
+}
+
+/** The note or transcript that contains the most terms. Undefined if none has text. */
 export function findMatchingPassage(
   { bookmark, memos }: AnnotatedBookmark,
   terms: readonly string[],
@@ -27,22 +36,23 @@ export function findMatchingPassage(
     { source: 'note', text: bookmark.note },
     ...memos.map((memo): Passage => ({ source: 'memo', text: memo.transcript ?? '' })),
   ];
-  return (
-    passages.find(passage => findMatchSpans(passage.text, terms).length > 0) ??
-    passages.find(passage => passage.text.trim() !== '')
+  return findHighestScoring(
+    passages.filter(passage => passage.text.trim() !== ''),
+    passage => new Set(findMatchSpans(passage.text, terms).map(span => span.term)).size,
   );
 }
 
-/** One line of `text` that starts shortly before its first match, split at the matching words. */
+/** One line of `text` that starts shortly before a match, split at the matching words. */
 export function createExcerpt(text: string, terms: readonly string[]): TextSegment[] {
   const line = collapseWhitespace(text).normalize();
   const spans = findMatchSpans(line, terms);
   const wordIndexes = [...line.matchAll(WORD_PATTERN)].map(word => word.index);
 
-  const firstMatchIndex = spans[0]?.startIndex ?? 0;
-  const contextIndex = wordIndexes.find(index => index >= firstMatchIndex - CONTEXT_LENGTH);
+  // The longest term is usually the most specific: "budget" in "the budget".
+  const matchIndex = findHighestScoring(spans, span => span.term.length)?.startIndex ?? 0;
+  const contextIndex = wordIndexes.find(index => index >= matchIndex - CONTEXT_LENGTH);
   const excerptStart =
-    firstMatchIndex > VISIBLE_LENGTH ? Math.min(contextIndex ?? Infinity, firstMatchIndex) : 0;
+    matchIndex > VISIBLE_LENGTH ? Math.min(contextIndex ?? Infinity, matchIndex) : 0;
   const excerptEnd =
     wordIndexes.find(index => index > excerptStart + EXCERPT_LENGTH) ?? line.length;
 

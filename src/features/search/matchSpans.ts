@@ -18,6 +18,10 @@ interface Token extends Span {
   value: string;
 }
 
+interface MatchSpan extends Span {
+  term: string;
+}
+
 // Folding changes the length of text, so each piece is located first and folded afterwards.
 function locateTokens(
   text: string,
@@ -43,16 +47,21 @@ function findPhraseSpans(tokens: readonly Token[], phrase: Phrase): Span[] {
   });
 }
 
+function findTermSpans(tokens: readonly Token[], term: string): MatchSpan[] {
+  return listTermPhrases(term)
+    .flatMap(phrase => findPhraseSpans(tokens, phrase))
+    .map(span => ({ ...span, term }));
+}
+
 /** Where `terms` match in `text` by the rules of the index, in order. Spans may overlap. */
-export function findMatchSpans(text: string, terms: readonly string[]): Span[] {
+export function findMatchSpans(text: string, terms: readonly string[]): MatchSpan[] {
   const tokenLists = [
     locateTokens(text, WORD_PATTERN, listWords),
     locateTokens(text, COMPOUND_PATTERN, listJoinedCompounds),
     locateTokens(text, PUNCTUATION_PATTERN, listPunctuation),
   ];
   return terms
-    .flatMap(listTermPhrases)
-    .flatMap(phrase => tokenLists.flatMap(tokens => findPhraseSpans(tokens, phrase)))
+    .flatMap(term => tokenLists.flatMap(tokens => findTermSpans(tokens, term)))
     .sort(
       (first, second) => first.startIndex - second.startIndex || second.endIndex - first.endIndex,
     );
