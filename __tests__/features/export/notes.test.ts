@@ -72,7 +72,8 @@ test.each([
   '**bold** _italic_ ~~gone~~ `code`',
   '![image](x.png) [link](x)',
   '[label]: x',
-  '<script>alert(1)</script> <!-- comment',
+  '<script>alert(1)</script>',
+  '<!-- comment',
   '&amp; &#35; C:\\new\\',
   'Müller, "東京" 🎙',
 ])('keeps %j as text in every field', text => {
