@@ -2,7 +2,7 @@ import { openDatabase } from '../src/database/openDatabase';
 import { createSerializedDatabase } from '../src/database/serializedDatabase';
 import { queryLibraryRows } from '../src/features/backup/repository';
 import type { Bookmark } from '../src/features/bookmarks/model';
-import { insertBookmark } from '../src/features/bookmarks/repository';
+import { insertBookmarks } from '../src/features/bookmarks/repository';
 import type { AudioFile } from '../src/features/library/model';
 import { insertAudioFile } from '../src/features/library/repository';
 import type { VoiceMemo } from '../src/features/memos/model';
@@ -30,9 +30,7 @@ export async function writeStoredLibrary(
     for (const audioFile of audioFiles) {
       await insertAudioFile(transaction, audioFile);
     }
-    for (const bookmark of bookmarks) {
-      await insertBookmark(transaction, bookmark);
-    }
+    await insertBookmarks(transaction, bookmarks);
     for (const memo of memos) {
       await insertMemo(transaction, memo);
     }

@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '../../services/Database';
 import { queryAnnotatedBookmarks } from '../bookmarks/annotatedBookmarks';
-import { insertBookmark, updateBookmark } from '../bookmarks/repository';
+import { insertBookmarks, updateBookmark } from '../bookmarks/repository';
 import { insertAudioFile, queryLibraryEntries } from '../library/repository';
 import { requeueIfRunning, type VoiceMemo } from '../memos/model';
 import { insertMemo, updateMemoTranscript } from '../memos/repository';
@@ -55,9 +55,7 @@ export async function mergeLibraryRows(
   for (const audioFile of [...audioFiles].reverse()) {
     await insertAudioFile(transaction, audioFile);
   }
-  for (const bookmark of bookmarks) {
-    await insertBookmark(transaction, bookmark);
-  }
+  await insertBookmarks(transaction, bookmarks);
   for (const bookmark of newerBookmarks) {
     await updateBookmark(transaction, bookmark);
   }

@@ -4,6 +4,7 @@ import { finalizeBookmarkDeletion } from '../bookmarks/deletionThunks';
 import { loadBookmarks, saveEditedBookmarks } from '../bookmarks/thunks';
 import { loadLibrary } from '../library/thunks';
 import { reportFailure } from '../notices/thunks';
+import { runWithIndexRebuild } from '../search/repository';
 import { loadSettings } from '../settings/thunks';
 import { discardPaths, stageReceivedFile } from '../storage/thunks';
 import { queueChanged } from '../transcription/slice';
@@ -71,7 +72,7 @@ function mergeIntoLibrary({
         }
       }
       const writtenIds = await database.runTransaction(transaction =>
-        mergeLibraryRows(transaction, manifest),
+        runWithIndexRebuild(transaction, () => mergeLibraryRows(transaction, manifest)),
       );
       const isRestored = (row: { id: string; fileUri: string }): boolean =>
         writtenIds.has(row.id) || addedFileUris.has(row.fileUri);

@@ -7,6 +7,8 @@ export const BOOKMARK_COLUMNS = `
   bookmarks.start_ms AS startMs, bookmarks.end_ms AS endMs, bookmarks.title, bookmarks.note,
   bookmarks.created_at AS createdAt, bookmarks.updated_at AS updatedAt`;
 
+const INSERT_BATCH_SIZE = 200;
+
 function buildSearchText({ title, note }: Bookmark): string {
   return normalizeSearchText(`${title}\n${note}`);
 }
@@ -41,24 +43,35 @@ export async function queryRepeatedTitles(executor: SqlExecutor, limit: number):
   return rows.map(row => row.title);
 }
 
-export async function insertBookmark(executor: SqlExecutor, bookmark: Bookmark): Promise<void> {
-  await executor.runStatement(
-    `INSERT INTO bookmarks (id, audio_file_id, kind, start_ms, end_ms, title, note, created_at,
-       updated_at, search_text)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-    [
-      bookmark.id,
-      bookmark.audioFileId,
-      bookmark.kind,
-      bookmark.startMs,
-      bookmark.endMs,
-      bookmark.title,
-      bookmark.note,
-      bookmark.createdAt,
-      bookmark.updatedAt,
-      buildSearchText(bookmark),
-    ],
-  );
+/** In batches, because each statement compiles the triggers and flushes the search index. */
+export async function insertBookmarks(
+  executor: SqlExecutor,
+  bookmarks: readonly Bookmark[],
+): Promise<void> {
+  for (let startIndex = 0; startIndex < bookmarks.length; startIndex += INSERT_BATCH_SIZE) {
+    const batch = bookmarks.slice(startIndex, startIndex + INSERT_BATCH_SIZE);
+    await executor.runStatement(
+      `INSERT INTO bookmarks (id, audio_file_id, kind, start_ms, end_ms, title, note, created_at,
+         updated_at, search_text)
+       VALUES ${batch.map(() => '(?, ?, ?, ?, ?, ?, ?, ?, ?, ?)').join(', ')}`,
+      batch.flatMap(bookmark => [
+        bookmark.id,
+        bookmark.audioFileId,
+        bookmark.kind,
+        bookmark.startMs,
+        bookmark.endMs,
+        bookmark.title,
+        bookmark.note,
+        bookmark.createdAt,
+        bookmark.updatedAt,
+        buildSearchText(bookmark),
+      ]),
+    );
+  }
+}
+
+export function insertBookmark(executor: SqlExecutor, bookmark: Bookmark): Promise<void> {
+  return insertBookmarks(executor, [bookmark]);
 }
 
 export async function updateBookmark(executor: SqlExecutor, bookmark: Bookmark): Promise<void> {

@@ -2,6 +2,7 @@ import type { AppThunk } from '../../store/types';
 import { queryAudioFileMemos } from '../memos/repository';
 import { reportFailure } from '../notices/thunks';
 import { closeAudioFile } from '../playback/loadThunks';
+import { runWithIndexRebuild } from '../search/repository';
 import { discardMediaFiles } from '../storage/thunks';
 import type { AudioFile } from './model';
 import { deleteAudioFileRow, queryLibraryEntries, updateAudioFileTitle } from './repository';
@@ -31,7 +32,7 @@ export function deleteAudioFile(audioFile: AudioFile): AppThunk {
     try {
       const deletedMemos = await database.runTransaction(async transaction => {
         const memos = await queryAudioFileMemos(transaction, audioFile.id);
-        await deleteAudioFileRow(transaction, audioFile.id);
+        await runWithIndexRebuild(transaction, () => deleteAudioFileRow(transaction, audioFile.id));
         return memos;
       });
       dispatch(audioFileRemoved(audioFile.id));
