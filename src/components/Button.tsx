@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
   regular: {
     minHeight: 52,
     gap: spacing.sm,
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: 20,
     paddingVertical: spacing.sm,
     borderRadius: radii.sheet,
   },

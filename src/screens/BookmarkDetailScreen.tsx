@@ -1,4 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { BookmarkForm } from '../components/bookmark-detail/BookmarkForm';
 import { BookmarkStepper } from '../components/bookmark-detail/BookmarkStepper';
 import { Button } from '../components/Button';
@@ -8,6 +9,7 @@ import { Screen } from '../components/Screen';
 import { ScreenFooter } from '../components/ScreenFooter';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { useIsKeyboardVisible } from '../components/useIsKeyboardVisible';
+import { useIsShortScreen } from '../components/useIsShortScreen';
 import { deleteBookmark } from '../features/bookmarks/deletionThunks';
 import { selectBookmark } from '../features/bookmarks/slice';
 import { copyBookmark } from '../features/export/thunks';
@@ -15,7 +17,6 @@ import { selectOpenAudioFile } from '../features/library/slice';
 import { startRecording } from '../features/recording/thunks';
 import type { ScreenProps } from '../navigation/types';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { Keyboard } from 'react-native';
 
 export function BookmarkDetailScreen({
   navigation,
@@ -26,6 +27,7 @@ export function BookmarkDetailScreen({
   const bookmark = useAppSelector(state => selectBookmark(state, bookmarkId));
   const durationMs = useAppSelector(state => selectOpenAudioFile(state)?.durationMs);
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isShortScreen = useIsShortScreen();
   const isDeleted = bookmark === undefined;
 
   useEffect(() => {
@@ -41,6 +43,12 @@ export function BookmarkDetailScreen({
       </Screen>
     );
   }
+  const stepper = (
+    <BookmarkStepper
+      bookmarkId={bookmarkId}
+      onSelect={nextId => navigation.setParams({ bookmarkId: nextId })}
+    />
+  );
   return (
     <Screen>
       <ScreenHeader title="Bookmark" onBack={() => navigation.goBack()}>
@@ -61,14 +69,16 @@ export function BookmarkDetailScreen({
           </>
         )}
       </ScreenHeader>
-      <BookmarkForm key={bookmarkId} bookmark={bookmark} durationMs={durationMs} />
+      <BookmarkForm
+        key={bookmarkId}
+        bookmark={bookmark}
+        durationMs={durationMs}
+        header={isShortScreen && stepper}
+      />
       {!isKeyboardVisible && (
         <ScreenFooter>
           <ButtonRow>
-            <BookmarkStepper
-              bookmarkId={bookmarkId}
-              onSelect={nextId => navigation.setParams({ bookmarkId: nextId })}
-            />
+            {!isShortScreen && stepper}
             <Button
               label="Record Memo"
               icon="microphone"

@@ -27,7 +27,7 @@ export const typography = {
   bodyStrong: defineVariant(SEMI_BOLD, 16, 22),
   secondary: defineVariant(REGULAR, 14, 20),
   label: defineVariant(SEMI_BOLD, 14, 20),
-  caption: defineVariant(REGULAR, 13, 18),
+  caption: defineVariant(REGULAR, 13, 18, 1.6),
   controlLarge: defineVariant(SEMI_BOLD, 18, 24, 1.2),
   control: defineVariant(SEMI_BOLD, 16, 20, 1.25),
   controlSmall: defineVariant(SEMI_BOLD, 14, 18, 1.3),

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ComponentRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH, type Bookmark } from '../../features/bookmarks/model';
 import { editBookmark, saveEditedBookmarks } from '../../features/bookmarks/thunks';
@@ -15,13 +15,14 @@ import { useFocusedFieldScroll } from './useFocusedFieldScroll';
 const NOTE_FRAME_HEIGHT = 72;
 const MINIMUM_NOTE_HEIGHT = 66;
 
-export function BookmarkForm({
-  bookmark,
-  durationMs,
-}: {
+interface BookmarkFormProps {
   bookmark: Bookmark;
   durationMs: number;
-}): ReactElement {
+  /** Scrolls with the form, above it. */
+  header: ReactNode;
+}
+
+export function BookmarkForm({ bookmark, durationMs, header }: BookmarkFormProps): ReactElement {
   const dispatch = useAppDispatch();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const { viewportHeight, onViewportLayout, onFieldLayout, onFieldFocusChange } =
@@ -43,6 +44,7 @@ export function BookmarkForm({
       keyboardShouldPersistTaps="handled"
       onLayout={onViewportLayout}
     >
+      {header}
       <TimesCard bookmark={bookmark} durationMs={durationMs} />
       <View onLayout={event => onFieldLayout('title', event)}>
         <TextField

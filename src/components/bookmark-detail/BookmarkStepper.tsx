@@ -43,7 +43,6 @@ export function BookmarkStepper({ bookmarkId, onSelect }: BookmarkStepperProps):
 
 const useStyles = createStyleHook(colors => ({
   stepper: {
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',

@@ -7,6 +7,7 @@ import { formatDuration } from '../../utils/formatTime';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { PressTarget } from '../PressTarget';
+import { HighlightedText } from '../search/HighlightedText';
 import { OverviewWaveform } from './OverviewWaveform';
 import { SwipeToDelete } from './SwipeToDelete';
 import { useOpenPlayer } from './useOpenPlayer';
@@ -22,17 +23,21 @@ const ACCESSIBILITY_ACTIONS = [
 
 interface LibraryRowProps {
   entry: LibraryEntry;
+  /** The search terms to highlight in the title. */
+  terms?: readonly string[];
   onAction: (action: FileAction) => void;
 }
 
 export const LibraryRow = memo(function LibraryRow({
   entry,
+  terms,
   onAction,
 }: LibraryRowProps): ReactElement {
   const styles = useStyles();
   const openPlayer = useOpenPlayer();
   const { audioFile, bookmarkCount } = entry;
   const details = [formatDuration(audioFile.durationMs), formatLastOpened(audioFile.lastOpenedAt)];
+  const titleProps = { variant: 'bodyStrong', numberOfLines: 2, style: styles.title } as const;
 
   function handleAccessibilityAction({
     nativeEvent: { actionName },
@@ -57,9 +62,11 @@ export const LibraryRow = memo(function LibraryRow({
           onLongPress={isRevealed ? undefined : () => onAction({ ...entry, kind: 'rename' })}
         >
           <View style={styles.titleRow}>
-            <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
-              {audioFile.title}
-            </AppText>
+            {terms ? (
+              <HighlightedText text={audioFile.title} terms={terms} {...titleProps} />
+            ) : (
+              <AppText {...titleProps}>{audioFile.title}</AppText>
+            )}
             <Badge
               label={String(bookmarkCount)}
               icon={bookmarkCount > 0 ? 'bookmark' : 'bookmarkOutline'}

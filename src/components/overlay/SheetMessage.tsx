@@ -5,6 +5,7 @@ import type { GlyphName } from '../Icon';
 import { IconTile } from '../IconTile';
 import { MessageText } from '../MessageText';
 import { useAnnouncement } from '../useAnnouncement';
+import { useIsLargeText } from '../useIsLargeText';
 
 export interface SheetMessageProps {
   icon: GlyphName;
@@ -14,10 +15,11 @@ export interface SheetMessageProps {
 }
 
 export function SheetMessage({ icon, tone, title, message }: SheetMessageProps): ReactElement {
+  const isLargeText = useIsLargeText();
   useAnnouncement(title);
   return (
     <View style={styles.content}>
-      <IconTile icon={icon} tone={tone} size={56} />
+      {!isLargeText && <IconTile icon={icon} tone={tone} size={56} />}
       <MessageText title={title} message={message} />
     </View>
   );

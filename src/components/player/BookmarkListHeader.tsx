@@ -9,16 +9,19 @@ import { formatCount } from '../../utils/formatCount';
 import { formatTimestamp } from '../../utils/formatTime';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { useIsLargeText } from '../useIsLargeText';
 
 export function BookmarkListHeader({ bookmarkCount }: { bookmarkCount: number }): ReactElement {
   const dispatch = useAppDispatch();
   const hasPendingRange = useAppSelector(selectPendingRange) !== null;
   const jumpOriginMs = useAppSelector(selectJumpOriginMs);
-  const hasRoomForCount = !hasPendingRange || jumpOriginMs === null;
+  const isCrowded = hasPendingRange && jumpOriginMs !== null;
+  const isLargeText = useIsLargeText();
+  const hasIcons = !isCrowded || !isLargeText;
 
   return (
     <View style={styles.header}>
-      {hasRoomForCount && (
+      {!isCrowded && (
         <AppText
           role="heading"
           variant="controlSmall"
@@ -32,7 +35,7 @@ export function BookmarkListHeader({ bookmarkCount }: { bookmarkCount: number })
       {jumpOriginMs !== null && (
         <Button
           label={`Back to ${formatTimestamp(jumpOriginMs)}`}
-          icon="return"
+          icon={hasIcons ? 'return' : undefined}
           size="chip"
           tone="link"
           style={styles.chip}
@@ -42,7 +45,7 @@ export function BookmarkListHeader({ bookmarkCount }: { bookmarkCount: number })
       {hasPendingRange && (
         <Button
           label="Cancel range"
-          icon="close"
+          icon={hasIcons ? 'close' : undefined}
           size="chip"
           tone="link"
           style={styles.chip}

@@ -17,7 +17,7 @@ import { UndoBar } from './UndoBar';
 import { useIsShortScreen } from '../useIsShortScreen';
 
 const QUICK_ACTIONS_HEIGHT = 2 * TOUCH_TARGET_SIZE + spacing.xs;
-const ROW_SPACING = 34;
+const ROW_SPACING = 40;
 const ROW_TEXT_HEIGHT = 42;
 
 /** Everything below the marking buttons. It keeps room for one row above the quick actions. */

@@ -16,6 +16,7 @@ import { Badge } from '../Badge';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { PressTarget } from '../PressTarget';
+import { useIsLargeText } from '../useIsLargeText';
 import { RowFlash } from './RowFlash';
 
 interface BookmarkRowProps {
@@ -34,6 +35,7 @@ export const BookmarkRow = memo(function BookmarkRow({
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const memos = useAppSelector(state => selectBookmarkMemos(state, bookmark.id));
+  const isStacked = useIsLargeText();
   const title = getDisplayTitle(bookmark);
   const snippet = getSnippet(bookmark, memos);
   const hasTitle = bookmark.title.trim() !== '';
@@ -50,30 +52,32 @@ export const BookmarkRow = memo(function BookmarkRow({
         style={styles.seekTarget}
         onPress={() => void dispatch(jumpToPosition(bookmark.startMs))}
       >
-        <View style={styles.times}>
-          <Badge
-            label={formatTimestamp(bookmark.startMs)}
-            tone={isCurrent ? 'accent' : 'accentTonal'}
-          />
-          {bookmark.kind === 'range' && (
-            <AppText variant="controlCaption" color="onSurfaceVariant" isTabular>
-              to {formatTimestamp(bookmark.endMs)}
+        <View style={[styles.content, isStacked && styles.stackedContent]}>
+          <View style={[styles.times, isStacked && styles.stackedTimes]}>
+            <Badge
+              label={formatTimestamp(bookmark.startMs)}
+              tone={isCurrent ? 'accent' : 'accentTonal'}
+            />
+            {bookmark.kind === 'range' && (
+              <AppText variant="controlCaption" color="onSurfaceVariant" isTabular>
+                to {formatTimestamp(bookmark.endMs)}
+              </AppText>
+            )}
+          </View>
+          <View style={!isStacked && styles.text}>
+            <AppText
+              variant={hasTitle ? 'bodyStrong' : 'body'}
+              color={hasTitle ? 'onSurface' : 'onSurfaceVariant'}
+              numberOfLines={1}
+            >
+              {title}
             </AppText>
-          )}
-        </View>
-        <View style={styles.text}>
-          <AppText
-            variant={hasTitle ? 'bodyStrong' : 'body'}
-            color={hasTitle ? 'onSurface' : 'onSurfaceVariant'}
-            numberOfLines={1}
-          >
-            {title}
-          </AppText>
-          {snippet !== '' && (
-            <AppText variant="secondary" color="onSurfaceVariant" numberOfLines={1}>
-              {snippet}
-            </AppText>
-          )}
+            {snippet !== '' && (
+              <AppText variant="secondary" color="onSurfaceVariant" numberOfLines={1}>
+                {snippet}
+              </AppText>
+            )}
+          </View>
         </View>
         {hasMemos && <Icon name="microphone" color="onSurfaceVariant" size={16} />}
       </PressTarget>
@@ -93,7 +97,7 @@ const useStyles = createStyleHook(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     marginHorizontal: spacing.lg,
-    marginBottom: 6,
+    marginVertical: 3,
     borderRadius: radii.row,
     borderWidth: 1.5,
     borderColor: colors.surface,
@@ -105,11 +109,14 @@ const useStyles = createStyleHook(colors => ({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     minHeight: 62,
     paddingLeft: 14,
     paddingVertical: spacing.xs,
   },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.md },
+  stackedContent: { flexDirection: 'column', alignItems: 'stretch', paddingTop: spacing.xs },
   times: { alignItems: 'center', gap: 2 },
+  stackedTimes: { flexDirection: 'row', gap: spacing.sm },
   text: { flex: 1 },
 }));

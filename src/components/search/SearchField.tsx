@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 import {
   createStyleHook,
   inputTextStyle,
@@ -11,6 +11,8 @@ import {
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 
+const FULL_PLACEHOLDER_WIDTH = 340;
+
 interface SearchFieldProps {
   query: string;
   onChangeQuery: (query: string) => void;
@@ -19,13 +21,16 @@ interface SearchFieldProps {
 export function SearchField({ query, onChangeQuery }: SearchFieldProps): ReactElement {
   const colors = usePalette();
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
   return (
     <View style={styles.field}>
       <Icon name="search" color="onSurfaceVariant" size={20} />
       <TextInput
         role="searchbox"
         aria-label="Search"
-        placeholder="Search titles, notes and memos"
+        placeholder={
+          width / fontScale < FULL_PLACEHOLDER_WIDTH ? 'Search' : 'Search titles, notes and memos'
+        }
         value={query}
         autoCapitalize="none"
         autoCorrect={false}

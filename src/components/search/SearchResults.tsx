@@ -48,7 +48,7 @@ export function SearchResults({ query, onAction }: SearchResultsProps): ReactEle
   function renderItem({ item }: { item: SearchListItem }): ReactElement {
     switch (item.type) {
       case 'file':
-        return <LibraryRow entry={item.entry} onAction={onAction} />;
+        return <LibraryRow entry={item.entry} terms={terms} onAction={onAction} />;
       case 'bookmark':
         return <SearchResultRow match={item.match} terms={terms} />;
       case 'heading':
