@@ -25,7 +25,10 @@ export interface FileStorage {
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** The parent of `destinationPath` must exist, and `destinationPath` must not. */
   copyFile(sourcePath: string, destinationPath: string): Promise<void>;
-  /** Copies another app's file. Rejects if `uri` points into this app's private storage. */
+  /**
+   * Copies another app's file. Rejects if `uri` points into this app's private storage.
+   * After a failure, the caller deletes the partial copy.
+   */
   copyExternalFile(uri: string, destinationPath: string): Promise<void>;
 
   readTextFile(path: string): Promise<string>;
