@@ -73,7 +73,7 @@ export function ExportSheet({ scope: initialScope, onClosed }: ExportSheetProps)
       <Sheet
         overlay={overlay}
         title="Editor markers"
-        subtitle="Open your audio in the editor, then import"
+        subtitle="How to import in each editor"
         footer={<Button label="Back" tone="neutral" onPress={() => setIsChoosingEditor(false)} />}
       >
         <ExportStatus summary={summary} hasFailed={hasFailed} />

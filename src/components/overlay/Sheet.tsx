@@ -77,6 +77,8 @@ export function Sheet({
           </View>
         </GestureDetector>
         <ScrollView
+          // A new title is a new page, which starts at its top.
+          key={title}
           scrollEnabled={isScrollEnabled}
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}
