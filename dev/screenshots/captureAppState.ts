@@ -6,6 +6,7 @@ import type { ScreenState } from './steps';
 
 // Lets sheets open and lists scroll, which the page does not announce.
 const SETTLE_MS = 700;
+const THEME_CHANGE_MS = 300;
 
 const SCENARIOS_WITHOUT_PEAKS: ScenarioName[] = ['no-waveform', 'slow-load'];
 
@@ -63,9 +64,7 @@ export async function captureAppState(
     }
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
-      await page.evaluate(
-        () => new Promise(resolve => requestAnimationFrame(() => requestIdleCallback(resolve))),
-      );
+      await page.waitForTimeout(THEME_CHANGE_MS);
       await page.screenshot({ path: path.join(outputDirectory, `${name}-${colorScheme}.png`) });
     }
     await assertControlsAreAccessible(page);
