@@ -25,6 +25,8 @@ const sharedProjectOptions = {
 module.exports = {
   // React Native loads components lazily, so with a cold cache the first test also compiles them.
   testTimeout: 60_000,
+  maxWorkers: '100%',
+  testSequencer: '<rootDir>/test/setup/WarmUpSequencer.js',
   projects: [
     {
       ...sharedProjectOptions,

@@ -11,6 +11,8 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   // A run empties its output directory, so concurrent runs need one each.
   outputDir: `build/browser-tests/${previewPort}`,
+  fullyParallel: true,
+  workers: 2,
   reporter: 'list',
   timeout: 60_000,
   expect: { timeout: 15_000 },

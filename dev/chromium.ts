@@ -5,6 +5,19 @@ import type { LaunchOptions } from '@playwright/test';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 
+const DISABLED_FEATURES = [
+  // Each new window would otherwise spend over a second rendering its address bar's popups.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // The flag replaces Playwright's own list, which keeps these from using the network.
+  'AimEnabled',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
+
 function findChromiumOnPath(): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
   const executablePath = EXECUTABLE_NAMES.flatMap(name =>
@@ -24,6 +37,8 @@ export function getChromiumLaunchOptions(): LaunchOptions {
     args: [
       '--autoplay-policy=no-user-gesture-required',
       '--disable-background-networking',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
+      '--disable-gpu',
       '--use-fake-device-for-media-stream',
       '--use-fake-ui-for-media-stream',
     ],

@@ -33,15 +33,17 @@ test('Cancel deletes the partial file', async ({ page, server, transferPage }) =
   await expect.poll(() => server.listFiles()).toEqual([]);
 });
 
-test('Retry takes the keyboard focus of Cancel and sends the file again', async ({
-  page,
-  transferPage,
-}) => {
+test('Retry takes the keyboard focus of Cancel', async ({ page }) => {
   await page.getByRole('button', { name: 'Cancel book.m4b' }).press('Enter');
-  await page.getByRole('button', { name: 'Retry book.m4b' }).waitFor();
+
+  await expect(page.getByRole('button', { name: 'Retry book.m4b' })).toBeFocused();
+});
+
+test('Retry sends the file again', async ({ page, transferPage }) => {
+  await page.getByRole('button', { name: 'Cancel book.m4b' }).click();
   await transferPage.limitUploadRate(null);
 
-  await page.keyboard.press('Enter');
+  await page.getByRole('button', { name: 'Retry book.m4b' }).click();
 
   await expect(transferPage.getRow('book.m4b')).toContainText('Added to Library');
 });

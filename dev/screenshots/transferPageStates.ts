@@ -86,7 +86,7 @@ export async function captureTransferPageStates(
   };
   for (const [name, enterState] of Object.entries(STATES)) {
     const page = await browser.newPage({ reducedMotion: 'reduce' });
-    const transferPage = await TransferPage.create(page);
+    const transferPage = await TransferPage.createForPage(page);
     const server = new TestServer(hostOptions);
     try {
       await server.start();

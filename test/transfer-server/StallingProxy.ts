@@ -17,11 +17,11 @@ export class StallingProxy {
     return `http://${this.getAuthority()}/${ACCESS_CODE}`;
   }
 
-  async start() {
+  async startListening() {
     await once(this.listener.listen(0, LOOPBACK_ADDRESS), 'listening');
   }
 
-  stop() {
+  stopListening() {
     this.listener.close();
     this.sockets.forEach(socket => socket.destroy());
   }

@@ -13,7 +13,7 @@ export class TransferPage {
     private readonly session: CDPSession,
   ) {}
 
-  static async create(page: Page) {
+  static async createForPage(page: Page) {
     return new TransferPage(page, await page.context().newCDPSession(page));
   }
 

@@ -33,12 +33,12 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   },
   stallingProxy: async ({ server }, provide) => {
     const proxy = new StallingProxy(server);
-    await proxy.start();
+    await proxy.startListening();
     await provide(proxy);
-    proxy.stop();
+    proxy.stopListening();
   },
   transferPage: async ({ page }, provide) => {
-    const transferPage = await TransferPage.create(page);
+    const transferPage = await TransferPage.createForPage(page);
     await provide(transferPage);
     transferPage.deleteFiles();
   },
