@@ -7,6 +7,7 @@ import {
   startRecording,
   stopAndSaveRecording,
 } from '../../../src/features/recording/thunks';
+import { TRANSCRIPTION_DELAY_MS } from '../../../test/fakes/FakeTranscriber';
 import { advanceTime, relaunchApp, type TestApp } from '../../../test/launchApp';
 import {
   AUDIO_FILE,
@@ -58,10 +59,11 @@ describe('Stop & Save', () => {
     expect(listMemoPaths(app)).toEqual([`/storage/media/memos/${memo.id}.m4a`]);
   });
 
-  test('lets the screen lock again', async () => {
+  test('lets the screen lock once the memo is transcribed', async () => {
     const app = await recordFiveSeconds();
 
     await app.dispatch(stopAndSaveRecording('finished'));
+    await advanceTime(TRANSCRIPTION_DELAY_MS);
 
     expect(app.keepAwake.isScreenKeptOn).toBe(false);
   });

@@ -63,6 +63,34 @@ describe('order', () => {
   });
 });
 
+describe('the screen', () => {
+  test('stays on while a memo is running', async () => {
+    const app = await launchWithMemos(olderMemo);
+
+    expect(app.keepAwake.isScreenKeptOn).toBe(true);
+  });
+
+  test('can lock once the queue is empty', async () => {
+    const app = await launchWithMemos(olderMemo);
+
+    await advanceTime(TRANSCRIPTION_DELAY_MS);
+
+    expect(app.keepAwake.isScreenKeptOn).toBe(false);
+  });
+});
+
+test('compacts the database after backgrounding has cancelled a run', async () => {
+  const app = await launchWithMemos(olderMemo, newerMemo);
+  await advanceTime(TRANSCRIPTION_DELAY_MS);
+  await app.dispatch(deleteMemo(olderMemo));
+  const executeScript = jest.spyOn(app.database, 'executeScript');
+
+  app.appLifecycle.changeState('background');
+  await advanceTime();
+
+  expect(executeScript).toHaveBeenCalledWith(expect.stringContaining('VACUUM'));
+});
+
 describe('after a restart', () => {
   test('finishes the running and the pending memo', async () => {
     const app = await relaunchApp(await launchWithMemos(olderMemo, newerMemo));

@@ -3,6 +3,7 @@ import type { AppDispatch, RootState, ThunkServices } from '../../store/types';
 import { selectIsBackupTaskRunning } from '../backup/slice';
 import { selectIsPlaying } from '../playback/slice';
 import { selectIsRecording, selectRecordingSession } from '../recording/slice';
+import { selectIsTranscribing } from '../transcription/slice';
 import { selectIsTransferActive } from '../transfer/slice';
 import { lifecycleStateChanged, selectIsAppReady, selectIsInForeground } from './slice';
 
@@ -11,7 +12,10 @@ const KEEP_AWAKE_TAG = 'hearmark';
 // Locking the screen would suspend each of these.
 function selectNeedsScreenOn(state: RootState): boolean {
   return (
-    selectIsRecording(state) || selectIsTransferActive(state) || selectIsBackupTaskRunning(state)
+    selectIsRecording(state) ||
+    selectIsTranscribing(state) ||
+    selectIsTransferActive(state) ||
+    selectIsBackupTaskRunning(state)
   );
 }
 

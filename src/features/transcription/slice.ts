@@ -62,6 +62,10 @@ export const transcriptionSlice = createSlice({
 
 export const { queueChanged, runStarted, memoDequeued, runFinished } = transcriptionSlice.actions;
 
+export function selectIsTranscribing(state: RootState): boolean {
+  return state.transcription.isRunning;
+}
+
 /** Changes whenever a stored transcript may have changed. */
 export function selectFinishedRunCount(state: RootState): number {
   return state.transcription.finishedRunCount;
