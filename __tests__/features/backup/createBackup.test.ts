@@ -7,6 +7,7 @@ import { RESERVED_BYTES } from '../../../src/features/storage/freeSpace';
 import { backUpApp, readManifest, takeBackupTask } from '../../../test/backupActions';
 import { advanceTime, type TestApp } from '../../../test/launchApp';
 import { AUDIO_FILE, BOOKMARK, createMemo, launchWithMemos } from '../../../test/memoActions';
+import { failWrites } from '../../../test/player/faultInjection';
 
 const memo = createMemo();
 const audioEntryPath = `audio/${AUDIO_FILE.id}.mp3`;
@@ -94,6 +95,16 @@ describe('backing up', () => {
     await Promise.all([app.dispatch(createBackup()), app.dispatch(createBackup())]);
 
     expect(createArchive).toHaveBeenCalledTimes(1);
+  });
+
+  test('fails instead of omitting an edit that still cannot be saved', async () => {
+    const app = await launchWithMemos();
+    failWrites(app);
+    await app.dispatch(editBookmark(BOOKMARK.id, { title: 'Edited' }));
+
+    await app.dispatch(createBackup());
+
+    expect(takeBackupTask(app)).toEqual({ status: 'backupFailed', reason: 'storageError' });
   });
 
   test('is refused before writing if one byte of free space is lacking', async () => {

@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 import type { AppThunk, ThunkServices } from '../../store/types';
 import { finalizeBookmarkDeletion } from '../bookmarks/deletionThunks';
+import { selectUnsavedBookmarks } from '../bookmarks/slice';
 import { saveEditedBookmarks } from '../bookmarks/thunks';
 import { shareExportedFile } from '../export/thunks';
 import { noticePosted } from '../notices/slice';
@@ -38,6 +39,10 @@ export function createBackup(): AppThunk {
     // The whole media directory is archived, so a deleted bookmark's memo files must be gone.
     await dispatch(finalizeBookmarkDeletion());
     try {
+      const [unsavedBookmark] = selectUnsavedBookmarks(getState());
+      if (unsavedBookmark) {
+        throw new Error(`Bookmark ${unsavedBookmark.id} has an unsaved edit`);
+      }
       const manifest = await buildManifest(services);
       await requireFreeSpace(services.fileStorage, manifest.mediaFiles);
       const archive = await writeArchive(services, manifest);
