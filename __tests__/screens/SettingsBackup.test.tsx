@@ -3,6 +3,7 @@ import { strToU8, zipSync } from 'fflate';
 import { createBackupBytes } from '../../test/backupActions';
 import { advanceTime } from '../../test/launchApp';
 import { AUDIO_FILE, BOOKMARK, createMemo } from '../../test/memoActions';
+import { deferResults } from '../../test/player/faultInjection';
 import { createExternalFile } from '../../test/receivedFiles';
 import { pressButton, renderApp, runAndSettle } from '../../test/renderApp';
 
@@ -30,6 +31,24 @@ describe('Back up', () => {
 
     expect(app.documentPicker.savedPaths).toEqual([backupPath]);
     expect(screen.getByText('Backup saved')).toBeOnTheScreen();
+  });
+
+  test('asks to keep the app open during the copy', async () => {
+    const app = await renderReadyBackup();
+    deferResults(app.documentPicker, 'saveFileCopy');
+
+    await pressButton('Save to Files');
+
+    expect(screen.getByText('Saving the backup… Keep Hearmark open.')).toBeOnTheScreen();
+  });
+
+  test.each(['Back up', 'Restore'])('disables "%s" during the copy', async name => {
+    const app = await renderReadyBackup();
+    deferResults(app.documentPicker, 'saveFileCopy');
+
+    await pressButton('Save to Files');
+
+    expect(screen.getByRole('button', { name })).toBeDisabled();
   });
 
   test('reopens after the picker is cancelled', async () => {

@@ -11,6 +11,7 @@ import { PauseOnBookmarkSetting } from '../components/settings/PauseOnBookmarkSe
 import { SettingsSection } from '../components/settings/SettingsSection';
 import { createBackup } from '../features/backup/backupThunks';
 import { restorePickedBackup } from '../features/backup/restoreThunks';
+import { selectIsSavingBackup } from '../features/backup/slice';
 import {
   formatPlaybackRate,
   PLAYBACK_RATES,
@@ -18,10 +19,11 @@ import {
   SKIP_INTERVALS_SEC,
 } from '../features/settings/model';
 import type { ScreenProps } from '../navigation/types';
-import { useAppDispatch } from '../store/hooks';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const dispatch = useAppDispatch();
+  const isSavingBackup = useAppSelector(selectIsSavingBackup);
   return (
     <Screen>
       <ScreenHeader title="Settings" onBack={() => navigation.goBack()} />
@@ -52,12 +54,18 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <SettingsSection title="Your data">
           <LinkRow
             title="Back up"
-            description="Everything in one ZIP file, not encrypted"
+            description={
+              isSavingBackup
+                ? 'Saving the backup… Keep Hearmark open.'
+                : 'Everything in one ZIP file, not encrypted'
+            }
+            disabled={isSavingBackup}
             onPress={() => void dispatch(createBackup())}
           />
           <LinkRow
             title="Restore"
             description="Adds from a backup, and deletes nothing"
+            disabled={isSavingBackup}
             onPress={() => void dispatch(restorePickedBackup())}
           />
         </SettingsSection>

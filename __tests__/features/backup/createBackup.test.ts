@@ -7,7 +7,7 @@ import { RESERVED_BYTES } from '../../../src/features/storage/freeSpace';
 import { backUpApp, readManifest, takeBackupTask } from '../../../test/backupActions';
 import { advanceTime, type TestApp } from '../../../test/launchApp';
 import { AUDIO_FILE, BOOKMARK, createMemo, launchWithMemos } from '../../../test/memoActions';
-import { failWrites } from '../../../test/player/faultInjection';
+import { deferResults, failWrites } from '../../../test/player/faultInjection';
 
 const memo = createMemo();
 const audioEntryPath = `audio/${AUDIO_FILE.id}.mp3`;
@@ -141,6 +141,25 @@ describe('backing up', () => {
 });
 
 describe('saving', () => {
+  test('keeps the screen on during the copy', async () => {
+    const app = await launchWithMemos();
+    const archive = await backUpApp(app);
+    deferResults(app.documentPicker, 'saveFileCopy');
+
+    void app.dispatch(saveBackup(archive));
+
+    expect(app.keepAwake.isScreenKeptOn).toBe(true);
+  });
+
+  test('lets the screen lock afterwards', async () => {
+    const app = await launchWithMemos();
+    const archive = await backUpApp(app);
+
+    await app.dispatch(saveBackup(archive));
+
+    expect(app.keepAwake.isScreenKeptOn).toBe(false);
+  });
+
   test("deletes the app's own copy afterwards", async () => {
     const app = await launchWithMemos();
     const archive = await backUpApp(app);

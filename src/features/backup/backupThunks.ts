@@ -19,7 +19,7 @@ import {
 } from './model';
 import { queryLibraryRows } from './repository';
 import { requireFreeSpace } from './requireFreeSpace';
-import { backupTaskChanged, selectBackupTask } from './slice';
+import { backupTaskChanged, isSavingChanged, selectBackupTask } from './slice';
 
 const ZIP_MIME_TYPE = 'application/zip';
 
@@ -107,6 +107,7 @@ export function shareBackup({ path }: BackupArchive): AppThunk {
 /** If the user cancels the picker or the copy fails, the backup is offered again. */
 export function saveBackup(archive: BackupArchive): AppThunk {
   return async (dispatch, _getState, { documentPicker }) => {
+    dispatch(isSavingChanged(true));
     try {
       if (await documentPicker.saveFileCopy(archive.path, ZIP_MIME_TYPE)) {
         dispatch(noticePosted({ kind: 'info', message: 'Backup saved' }));
@@ -115,6 +116,8 @@ export function saveBackup(archive: BackupArchive): AppThunk {
       }
     } catch (error) {
       dispatch(reportFailure("The backup wasn't saved. Choose another place, or share it.", error));
+    } finally {
+      dispatch(isSavingChanged(false));
     }
     dispatch(backupTaskChanged({ status: 'backupReady', archive }));
   };

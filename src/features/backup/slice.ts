@@ -10,9 +10,11 @@ export type BackupTask =
 
 interface BackupState {
   task: BackupTask | null;
+  /** Not a task status, because a task shows a sheet, which would conflict with the iOS picker. */
+  isSaving: boolean;
 }
 
-const initialState: BackupState = { task: null };
+const initialState: BackupState = { task: null, isSaving: false };
 
 export const backupSlice = createSlice({
   name: 'backup',
@@ -21,10 +23,13 @@ export const backupSlice = createSlice({
     backupTaskChanged(state, action: PayloadAction<BackupTask | null>) {
       state.task = action.payload;
     },
+    isSavingChanged(state, action: PayloadAction<boolean>) {
+      state.isSaving = action.payload;
+    },
   },
 });
 
-export const { backupTaskChanged } = backupSlice.actions;
+export const { backupTaskChanged, isSavingChanged } = backupSlice.actions;
 
 export function selectBackupTask(state: RootState): BackupTask | null {
   return state.backup.task;
@@ -33,4 +38,9 @@ export function selectBackupTask(state: RootState): BackupTask | null {
 export function selectIsBackupTaskRunning(state: RootState): boolean {
   const status = state.backup.task?.status;
   return status === 'backingUp' || status === 'restoring';
+}
+
+/** Android copies the archive after its picker has closed, while the app is on screen. */
+export function selectIsSavingBackup(state: RootState): boolean {
+  return state.backup.isSaving;
 }

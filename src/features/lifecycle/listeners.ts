@@ -1,6 +1,6 @@
 import { compactDatabase } from '../../database/compactDatabase';
 import type { AppDispatch, RootState, ThunkServices } from '../../store/types';
-import { selectIsBackupTaskRunning } from '../backup/slice';
+import { selectIsBackupTaskRunning, selectIsSavingBackup } from '../backup/slice';
 import { selectIsPlaying } from '../playback/slice';
 import { selectIsRecording, selectRecordingSession } from '../recording/slice';
 import { selectIsTranscribing } from '../transcription/slice';
@@ -15,7 +15,8 @@ function selectNeedsScreenOn(state: RootState): boolean {
     selectIsRecording(state) ||
     selectIsTranscribing(state) ||
     selectIsTransferActive(state) ||
-    selectIsBackupTaskRunning(state)
+    selectIsBackupTaskRunning(state) ||
+    selectIsSavingBackup(state)
   );
 }
 
