@@ -6,6 +6,7 @@ import {
 import {
   rateChanged,
   selectIsPlaying,
+  selectJumpOriginMs,
   selectLoadStatus,
 } from '../../../src/features/playback/slice';
 import { advanceTime, launchWithLibrary } from '../../../test/launchApp';
@@ -22,6 +23,22 @@ test('opens a file at a requested position', async () => {
   await app.dispatch(openAudioFile(LECTURE.id, 65_000));
 
   expect(app.playback.source).toMatchObject({ audioFileId: LECTURE.id, positionMs: 65_000 });
+});
+
+test('offers a jump back to the stored position after opening at another one', async () => {
+  const app = await launchPlayer();
+
+  await app.dispatch(openAudioFile(LECTURE.id, 65_000));
+
+  expect(selectJumpOriginMs(app.getState())).toBe(30_000);
+});
+
+test('offers no jump back after opening at the stored position', async () => {
+  const app = await launchPlayer();
+
+  await app.dispatch(openAudioFile(LECTURE.id));
+
+  expect(selectJumpOriginMs(app.getState())).toBeNull();
 });
 
 test('keeps playing when Player is left and the same file is opened again', async () => {

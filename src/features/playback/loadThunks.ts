@@ -5,8 +5,10 @@ import { updateLastOpenedAt } from '../library/repository';
 import { lastOpenedAtChanged, selectAudioFile, selectOpenAudioFile } from '../library/slice';
 import { endMarking, loadQuickTitles } from '../marking/thunks';
 import { selectSettings } from '../settings/slice';
+import { isJump } from './model';
 import { savePosition } from './positionThunks';
 import {
+  jumpOriginChanged,
   loadStatusChanged,
   openAudioFileChanged,
   rateChanged,
@@ -43,6 +45,9 @@ function switchAudioFile(audioFileId: string, positionMs: number | undefined): A
     const previousFileTasks = [dispatch(savePosition()), dispatch(leaveAudioFile())];
     positionTracker.setPositionMs(positionMs ?? audioFile.lastPositionMs);
     dispatch(openAudioFileChanged(audioFileId));
+    if (positionMs !== undefined && isJump(audioFile.lastPositionMs, positionMs)) {
+      dispatch(jumpOriginChanged(audioFile.lastPositionMs));
+    }
     dispatch(rateChanged(selectSettings(getState()).defaultSpeed));
     await Promise.all([...previousFileTasks, dispatch(loadBookmarks()), dispatch(loadPlayer())]);
   };
