@@ -139,6 +139,14 @@ describe('the quick actions', () => {
     expect(await readStoredBookmarks(app)).toEqual([]);
   });
 
+  test.each(['Edit bookmark', 'Edit Untitled, 01:05'])('close after "%s"', async buttonName => {
+    await renderQuickActions();
+
+    await pressButton(buttonName);
+
+    expect(screen.queryByText('Quote', { includeHiddenElements: true })).toBeNull();
+  });
+
   test('open the mark in Bookmark Detail', async () => {
     await renderQuickActions();
 

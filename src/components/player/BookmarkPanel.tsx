@@ -3,7 +3,7 @@ import { memo, useCallback, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { selectBookmarks, selectBookmarksStatus } from '../../features/bookmarks/slice';
 import { loadBookmarks } from '../../features/bookmarks/thunks';
-import { selectLatestMark } from '../../features/marking/slice';
+import { latestMarkChanged, selectLatestMark } from '../../features/marking/slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { spacing, TOUCH_TARGET_SIZE } from '../../theme';
 import { ScrollBody } from '../ScrollBody';
@@ -32,8 +32,12 @@ export const BookmarkPanel = memo(function BookmarkPanel(): ReactElement {
   const rowHeight = ROW_SPACING + ROW_TEXT_HEIGHT * useWindowDimensions().fontScale;
 
   const showBookmarkDetail = useCallback(
-    (bookmarkId: string) => navigation.navigate('BookmarkDetail', { bookmarkId }),
-    [navigation],
+    (bookmarkId: string) => {
+      navigation.navigate('BookmarkDetail', { bookmarkId });
+      // The quick actions close, so that a later tap on a chip cannot replace a typed title.
+      dispatch(latestMarkChanged(null));
+    },
+    [dispatch, navigation],
   );
 
   return (

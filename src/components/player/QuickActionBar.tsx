@@ -26,12 +26,6 @@ export function QuickActionBar({ bookmark, onEdit }: QuickActionBarProps): React
     void dispatch(editBookmark(bookmark.id, { title: title === bookmark.title ? '' : title }));
   }
 
-  // The bar closes, so that a later tap on a chip cannot replace the title typed there.
-  function showDetail(): void {
-    onEdit(bookmark.id);
-    dispatch(latestMarkChanged(null));
-  }
-
   return (
     <BottomBar style={styles.bar}>
       <View style={styles.actions}>
@@ -49,7 +43,12 @@ export function QuickActionBar({ bookmark, onEdit }: QuickActionBarProps): React
           style={styles.undo}
           onPress={() => void dispatch(deleteBookmark(bookmark.id))}
         />
-        <IconButton label="Edit bookmark" icon="edit" iconSize={20} onPress={showDetail} />
+        <IconButton
+          label="Edit bookmark"
+          icon="edit"
+          iconSize={20}
+          onPress={() => onEdit(bookmark.id)}
+        />
         <IconButton
           label="Record Memo"
           icon="microphone"
