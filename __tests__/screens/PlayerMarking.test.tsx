@@ -147,6 +147,16 @@ describe('the quick actions', () => {
     expect(screen.queryByText('Quote', { includeHiddenElements: true })).toBeNull();
   });
 
+  test('record a memo for the mark without leaving Player', async () => {
+    const app = await renderQuickActions();
+    await pressButton('Record Memo');
+    await runAndSettle(() => app.memoRecorder.recordUntil(5000));
+
+    await pressButton('Stop & Save');
+
+    expect(getButton('Untitled, 01:05, has voice memo')).toBeVisible();
+  });
+
   test('open the mark in Bookmark Detail', async () => {
     await renderQuickActions();
 

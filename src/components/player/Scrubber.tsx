@@ -35,6 +35,7 @@ export function Scrubber({ durationMs, width, playhead }: ScrubberProps): ReactE
   const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: thumbX.get() }] }));
 
   const dragGesture = usePanGesture({
+    testID: 'scrubber-drag',
     minDistance: 0,
     onBegin: event => dragToPosition(convertDistanceToTime(axis, event.x)),
     onUpdate: event => dragToPosition(convertDistanceToTime(axis, event.x)),
@@ -46,7 +47,12 @@ export function Scrubber({ durationMs, width, playhead }: ScrubberProps): ReactE
       <View collapsable={false} style={styles.scrubber}>
         <ScrubberMarkers axis={axis} />
         {markInMs !== undefined && (
-          <AnimatedSpan edges={pendingEdges} parentWidth={width} style={styles.pendingRange} />
+          <AnimatedSpan
+            testID="scrubber-pending-range"
+            edges={pendingEdges}
+            parentWidth={width}
+            style={styles.pendingRange}
+          />
         )}
         <View style={styles.track}>
           <AnimatedSpan edges={playedEdges} parentWidth={width} style={styles.played} />

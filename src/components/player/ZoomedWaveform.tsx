@@ -38,6 +38,7 @@ export function ZoomedWaveform({ playhead, ...tileProps }: ZoomedWaveformProps):
 
   const dragOrigin = useSharedValue({ x: 0, positionMs: 0 });
   const dragGesture = usePanGesture({
+    testID: 'waveform-drag',
     minDistance: 2,
     onBegin: event => dragOrigin.set({ x: event.absoluteX, positionMs: positionMs.get() }),
     onUpdate: event => {

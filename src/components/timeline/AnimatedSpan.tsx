@@ -10,6 +10,7 @@ interface AnimatedSpanProps {
   edges: DerivedValue<SpanEdges>;
   parentWidth: number;
   style: StyleProp<ViewStyle>;
+  testID?: string;
   children?: ReactNode;
 }
 
@@ -18,6 +19,7 @@ export function AnimatedSpan({
   edges,
   parentWidth,
   style,
+  testID,
   children,
 }: AnimatedSpanProps): ReactElement {
   const spanStyle = useAnimatedStyle(() => {
@@ -32,7 +34,7 @@ export function AnimatedSpan({
     };
   });
   return (
-    <Animated.View style={[styles.span, { width: parentWidth }, style, spanStyle]}>
+    <Animated.View testID={testID} style={[styles.span, { width: parentWidth }, style, spanStyle]}>
       {children}
     </Animated.View>
   );
