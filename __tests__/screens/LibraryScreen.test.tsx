@@ -37,6 +37,17 @@ test('shows "No audio yet" and Import on a fresh install', async () => {
   expect(screen.getByRole('button', { name: 'Import' })).toBeVisible();
 });
 
+test('updates "Opened today" when the app returns on the next day', async () => {
+  const lastOpenedAt = new Date().toISOString();
+  const app = await renderApp({ audioFiles: [{ ...audioFile, lastOpenedAt }] });
+  await runAndSettle(() => app.appLifecycle.changeState('background'));
+  jest.setSystemTime(Date.now() + 86_400_000);
+
+  await runAndSettle(() => app.appLifecycle.changeState('foreground'));
+
+  expect(getInterviewRow()).toHaveAccessibleName(/Opened yesterday/);
+});
+
 test('lists title, duration, last opening and bookmark count, the latest file first', async () => {
   const audiobook = createAudioFileFixture({
     title: 'Audiobook',

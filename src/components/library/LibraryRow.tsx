@@ -1,6 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { formatLastOpened, type LibraryEntry } from '../../features/library/model';
+import { selectIsInForeground } from '../../features/lifecycle/slice';
+import { useAppSelector } from '../../store/hooks';
 import { createStyleHook, radii, spacing } from '../../theme';
 import { formatCount } from '../../utils/formatCount';
 import { formatDuration } from '../../utils/formatTime';
@@ -35,6 +37,8 @@ export const LibraryRow = memo(function LibraryRow({
 }: LibraryRowProps): ReactElement {
   const styles = useStyles();
   const openPlayer = useOpenPlayer();
+  // Re-renders on a return to the foreground, because formatLastOpened reads the current date.
+  useAppSelector(selectIsInForeground);
   const { audioFile, bookmarkCount } = entry;
   const details = [formatDuration(audioFile.durationMs), formatLastOpened(audioFile.lastOpenedAt)];
   const titleProps = { variant: 'bodyStrong', numberOfLines: 2, style: styles.title } as const;
