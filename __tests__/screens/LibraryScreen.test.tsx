@@ -4,6 +4,7 @@ import {
   createBookmarkFixture,
   createMemoFixture,
 } from '../../test/factories';
+import { createInboxFile } from '../../test/receivedFiles';
 import { pressButton, renderApp, runAndSettle } from '../../test/renderApp';
 import { readStoredLibrary } from '../../test/storedLibrary';
 
@@ -46,6 +47,18 @@ test('updates "Opened today" when the app returns on the next day', async () => 
   await runAndSettle(() => app.appLifecycle.changeState('foreground'));
 
   expect(getInterviewRow()).toHaveAccessibleName(/Opened yesterday/);
+});
+
+test('clears the query when the last file is deleted from search results', async () => {
+  const app = await renderApp({ audioFiles: [audioFile] });
+  await fireEvent.changeText(screen.getByRole('searchbox'), 'Interview');
+  await runAndSettle();
+  await runScreenReaderAction('delete');
+  await pressButton('Delete');
+
+  await runAndSettle(() => app.incomingFiles.shareFiles(createInboxFile(app, 'Talk.mp3')));
+
+  expect(screen.getByLabelText('Search', { includeHiddenElements: true })).toHaveDisplayValue('');
 });
 
 test('lists title, duration, last opening and bookmark count, the latest file first', async () => {

@@ -30,6 +30,11 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
   const isSearching = query.trim() !== '';
   useImportNavigation();
 
+  // An empty library has no search field, and a hidden query would filter the next import.
+  if (!hasFiles && query !== '') {
+    setQuery('');
+  }
+
   return (
     <Screen>
       <ScreenHeader title="Library">
