@@ -34,8 +34,12 @@ function findFileType(extension: string): string | null {
   return isIos ? UTType : mimeType;
 }
 
+// After a double tap, the second call rejects with IN_PROGRESS while the first picker stays open.
 function isCancellation(error: unknown): boolean {
-  return isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED;
+  return (
+    isErrorWithCode(error) &&
+    (error.code === errorCodes.OPERATION_CANCELED || error.code === errorCodes.IN_PROGRESS)
+  );
 }
 
 async function receivePickedFile(file: DocumentPickerResponse): Promise<ReceivedFile> {
