@@ -8,6 +8,7 @@ test.each([
   { usedTitles: [], expectedTitles: ['Cut', 'Quote', 'Check'] },
   { usedTitles: ['Intro', '', '', ' ', ' '], expectedTitles: ['Cut', 'Quote', 'Check'] },
   { usedTitles: ['Check', 'Check'], expectedTitles: ['Check', 'Cut', 'Quote'] },
+  { usedTitles: ['Cut ', 'Cut '], expectedTitles: ['Cut', 'Quote', 'Check'] },
   { usedTitles: ['Breath', 'Breath', 'Um', 'Um', 'Um'], expectedTitles: ['Um', 'Breath', 'Cut'] },
 ])(
   'offers $expectedTitles when the library has the titles $usedTitles',

@@ -28,5 +28,7 @@ export function applyReactionOffset(press: MarkPress, offsetSec: number): number
 }
 
 export function chooseQuickTitles(mostUsedTitles: readonly string[]): string[] {
-  return [...new Set([...mostUsedTitles, ...DEFAULT_QUICK_TITLES])].slice(0, QUICK_TITLE_COUNT);
+  // A keyboard suggestion appends a space.
+  const trimmedTitles = mostUsedTitles.map(title => title.trim());
+  return [...new Set([...trimmedTitles, ...DEFAULT_QUICK_TITLES])].slice(0, QUICK_TITLE_COUNT);
 }
