@@ -27,7 +27,7 @@ export async function createPreviewServices(storageName: string): Promise<Servic
     fileStorage,
     haptics: { playImpact() {} },
     incomingFiles,
-    keepAwake: { acquireLock() {}, releaseLock() {} },
+    keepAwake: { setScreenKeptOn() {} },
     localNetwork,
     logger: { logError: console.error },
     memoPlayer: createMemoPlayer(fileStorage),

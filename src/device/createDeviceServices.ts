@@ -8,7 +8,7 @@ import { documentPicker } from './documentPicker';
 import { fileStorage } from './fileStorage';
 import { haptics } from './haptics';
 import { incomingFiles } from './incomingFiles';
-import { createKeepAwake } from './keepAwake';
+import { keepAwake } from './keepAwake';
 import { localNetwork } from './localNetwork';
 import { logger } from './logger';
 import { createMemoPlayer } from './memoPlayer';
@@ -33,7 +33,7 @@ export function createDeviceServices(): Services {
     fileStorage,
     haptics,
     incomingFiles,
-    keepAwake: createKeepAwake(),
+    keepAwake,
     localNetwork,
     logger,
     memoPlayer: createMemoPlayer(),

@@ -9,23 +9,13 @@ function logLockError(error: unknown): void {
   logger.logError('Failed to update the keep-awake lock', error);
 }
 
-export function createKeepAwake(): KeepAwake {
-  const heldTags = new Set<string>();
-
-  return {
-    acquireLock(tag): void {
-      heldTags.add(tag);
-      // On Android, a release fails once the activity is destroyed. The library then counts the
-      // lock as held, and would not apply it to the next activity's window.
-      deactivateKeepAwake(NATIVE_LOCK_TAG).catch(logLockError);
+export const keepAwake: KeepAwake = {
+  setScreenKeptOn(isKeptOn): void {
+    // Also precedes activation: on Android, a release fails once the activity is destroyed. The
+    // library then counts the lock as held, and would not apply it to the next activity's window.
+    deactivateKeepAwake(NATIVE_LOCK_TAG).catch(logLockError);
+    if (isKeptOn) {
       activateKeepAwakeAsync(NATIVE_LOCK_TAG).catch(logLockError);
-    },
-
-    releaseLock(tag): void {
-      const wasHeld = heldTags.delete(tag);
-      if (wasHeld && heldTags.size === 0) {
-        deactivateKeepAwake(NATIVE_LOCK_TAG).catch(logLockError);
-      }
-    },
-  };
-}
+    }
+  },
+};

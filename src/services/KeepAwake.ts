@@ -1,6 +1,4 @@
-/** The screen stays on while at least one tag is held. */
 export interface KeepAwake {
-  acquireLock(tag: string): void;
-  /** Does nothing if `tag` is not held. */
-  releaseLock(tag: string): void;
+  /** While `isKeptOn` is true, the screen does not lock by itself. */
+  setScreenKeptOn(isKeptOn: boolean): void;
 }

@@ -80,18 +80,10 @@ export class FakeIncomingFiles extends FakeEventSource<void> implements Incoming
 }
 
 export class FakeKeepAwake implements KeepAwake {
-  readonly heldTags = new Set<string>();
+  isScreenKeptOn = false;
 
-  get isScreenKeptOn() {
-    return this.heldTags.size > 0;
-  }
-
-  acquireLock(tag: string) {
-    this.heldTags.add(tag);
-  }
-
-  releaseLock(tag: string) {
-    this.heldTags.delete(tag);
+  setScreenKeptOn(isKeptOn: boolean) {
+    this.isScreenKeptOn = isKeptOn;
   }
 }
 

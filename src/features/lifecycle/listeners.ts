@@ -7,8 +7,6 @@ import { selectIsTranscribing } from '../transcription/slice';
 import { selectIsTransferActive } from '../transfer/slice';
 import { lifecycleStateChanged, selectIsAppReady, selectIsInForeground } from './slice';
 
-const KEEP_AWAKE_TAG = 'hearmark';
-
 // Locking the screen would suspend each of these.
 function selectNeedsScreenOn(state: RootState): boolean {
   return (
@@ -39,7 +37,7 @@ export function attachLifecycleListeners(
   appLifecycle.subscribe(lifecycleState => dispatch(lifecycleStateChanged(lifecycleState)));
 
   stateObserver.watchValue(selectNeedsScreenOn, needsScreenOn =>
-    needsScreenOn ? keepAwake.acquireLock(KEEP_AWAKE_TAG) : keepAwake.releaseLock(KEEP_AWAKE_TAG),
+    keepAwake.setScreenKeptOn(needsScreenOn),
   );
 
   stateObserver.watchCondition(selectIsIdleInBackground, () => {
