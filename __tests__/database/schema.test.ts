@@ -77,7 +77,9 @@ describe('constraints', () => {
   ])('%s accepts %s', async (table, assignments) => {
     const database = await createDatabase();
 
-    expect(await database.runStatement(`UPDATE ${table} SET ${assignments}`)).toBe(1);
+    await database.runStatement(`UPDATE ${table} SET ${assignments}`);
+
+    expect(await database.queryRows('SELECT changes() AS rowCount')).toEqual([{ rowCount: 1 }]);
   });
 
   test('bookmarks rejects a new point past the end of its file', async () => {

@@ -50,10 +50,9 @@ export function createSqliteDatabase(
     }
   }
 
-  async function executeSql(sql: string, parameters?: readonly SqlValue[]): Promise<number> {
-    const changedRowCount = getConnection().exec(sql, { bind: parameters }).changes();
+  async function executeSql(sql: string, parameters?: readonly SqlValue[]): Promise<void> {
+    getConnection().exec(sql, { bind: parameters });
     await reportCommit();
-    return changedRowCount;
   }
 
   return {
@@ -64,9 +63,7 @@ export function createSqliteDatabase(
         sqlite3.capi.sqlite3_commit_hook(connection, recordCommit, 0);
       }
     },
-    async executeScript(sql) {
-      await executeSql(sql);
-    },
+    executeScript: executeSql,
     runStatement: executeSql,
     async queryRows<Row>(sql: string, parameters?: readonly SqlValue[]) {
       const rows = getConnection().selectObjects(sql, parameters);

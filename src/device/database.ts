@@ -24,9 +24,8 @@ export function createDatabase(): Database {
       await getConnection().execAsync(sql);
     },
 
-    async runStatement(sql, parameters = []): Promise<number> {
-      const { changes } = await getConnection().runAsync(sql, [...parameters]);
-      return changes;
+    async runStatement(sql, parameters = []): Promise<void> {
+      await getConnection().runAsync(sql, [...parameters]);
     },
 
     async queryRows<Row>(sql: string, parameters: readonly SqlValue[] = []): Promise<Row[]> {

@@ -3,8 +3,7 @@ export type SqlValue = string | number | Uint8Array | null;
 export interface SqlExecutor {
   /** Runs several statements that take no parameters. */
   executeScript(sql: string): Promise<void>;
-  /** Runs one statement and resolves to the number of rows that it changed. */
-  runStatement(sql: string, parameters?: readonly SqlValue[]): Promise<number>;
+  runStatement(sql: string, parameters?: readonly SqlValue[]): Promise<void>;
   queryRows<Row>(sql: string, parameters?: readonly SqlValue[]): Promise<Row[]>;
 }
 
