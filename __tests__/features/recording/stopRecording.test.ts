@@ -175,7 +175,7 @@ describe('a failed save', () => {
     jest.spyOn(app.fileStorage, 'moveFile').mockRejectedValueOnce(new Error('ENOSPC'));
     await app.dispatch(stopAndSaveRecording('finished'));
 
-    await app.dispatch(saveStoppedRecording('finished'));
+    await app.dispatch(saveStoppedRecording());
 
     expect(await readOutcome(app)).toEqual({
       status: 'finished',
@@ -187,10 +187,7 @@ describe('a failed save', () => {
   test('stores one memo after a double tap on Try again', async () => {
     const app = await recordAndFailInsert();
 
-    await Promise.all([
-      app.dispatch(saveStoppedRecording('finished')),
-      app.dispatch(saveStoppedRecording('finished')),
-    ]);
+    await Promise.all([app.dispatch(saveStoppedRecording()), app.dispatch(saveStoppedRecording())]);
 
     expect(await readOutcome(app)).toEqual({
       status: 'finished',

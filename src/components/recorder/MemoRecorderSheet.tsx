@@ -89,7 +89,7 @@ function SessionSheet({ session }: { session: RecordingSession }): ReactElement 
           <Button
             label="Try again"
             icon="retry"
-            onPress={() => void dispatch(saveStoppedRecording('finished'))}
+            onPress={() => void dispatch(saveStoppedRecording())}
           />
         ) : (
           <Button

@@ -87,12 +87,12 @@ export function stopAndSaveRecording(cause: StopCause): AppThunk {
 }
 
 /** Retries a failed save. It does nothing in any other status, so a memo is stored only once. */
-export function saveStoppedRecording(cause: StopCause): AppThunk {
+export function saveStoppedRecording(): AppThunk {
   return async (dispatch, getState) => {
     const session = selectRecordingSession(getState());
     if (session?.status === 'saveFailed') {
       dispatch(recordingStatusChanged('saving'));
-      await dispatch(storeMemo(session, cause));
+      await dispatch(storeMemo(session, 'finished'));
     }
   };
 }
