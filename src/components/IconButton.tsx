@@ -4,7 +4,7 @@ import { radii, tones, usePalette, type Tone } from '../theme';
 import { Icon, type GlyphName } from './Icon';
 import { PressTarget, type PressTargetProps } from './PressTarget';
 
-export interface IconButtonProps extends PressTargetProps {
+interface IconButtonProps extends PressTargetProps {
   /** The accessible name. */
   label: string;
   icon: GlyphName;

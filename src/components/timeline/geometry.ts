@@ -11,7 +11,7 @@ export interface Band {
   right: number;
 }
 
-export interface MarkerLayout {
+interface MarkerLayout {
   tickXs: number[];
   bands: Band[];
 }

@@ -24,7 +24,7 @@ const MIME_TYPES_BY_EXTENSION = new Map([
 
 export const AUDIO_EXTENSIONS = [...MIME_TYPES_BY_EXTENSION.keys()];
 
-export interface AudioFormat {
+interface AudioFormat {
   extension: string;
   mimeType: string;
 }

@@ -8,7 +8,7 @@ const VISIBLE_LENGTH = 40;
 const CONTEXT_LENGTH = 24;
 const EXCERPT_LENGTH = 200;
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isMatch: boolean;
 }
