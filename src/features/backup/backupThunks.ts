@@ -8,6 +8,7 @@ import { noticePosted } from '../notices/slice';
 import { reportFailure } from '../notices/thunks';
 import { MEDIA_DIRECTORY_URI, type StoragePaths } from '../storage/paths';
 import { discardPaths } from '../storage/thunks';
+import { verifyArchive } from '../storage/verifyArchive';
 import type { Manifest } from './manifest';
 import {
   BACKUP_FORMAT,
@@ -80,18 +81,11 @@ async function writeArchive(
   await fileStorage.writeTextFile(manifestPath, JSON.stringify(manifest));
   await archiver.createArchive([paths.resolveFileUri(MEDIA_DIRECTORY_URI), manifestPath], path);
 
-  // The iOS archiver ignores a write error inside an entry, so each size is checked.
-  const entries = await archiver.listEntries(path);
-  const sizeByEntryPath = new Map(entries.map(entry => [entry.path, entry.sizeBytes]));
   const expectedSizes = new Map(
     manifest.mediaFiles.map(file => [getEntryPath(file.fileUri), file.sizeBytes]),
   );
   expectedSizes.set(MANIFEST_FILE_NAME, await fileStorage.getFileSizeBytes(manifestPath));
-  for (const [entryPath, expectedBytes] of expectedSizes) {
-    if (sizeByEntryPath.get(entryPath) !== expectedBytes) {
-      throw new Error(`Entry ${entryPath} is missing or does not have ${expectedBytes} bytes`);
-    }
-  }
+  await verifyArchive(archiver, path, expectedSizes);
   await fileStorage.deletePath(manifestPath);
   return { path, sizeBytes: await fileStorage.getFileSizeBytes(path) };
 }

@@ -3,6 +3,7 @@ import { formatCount } from '../../utils/formatCount';
 import type { AnnotatedBookmark } from '../bookmarks/annotatedBookmarks';
 import { noticePosted } from '../notices/slice';
 import { discardPaths } from '../storage/thunks';
+import { verifyArchive } from '../storage/verifyArchive';
 import { getMemoEntryPath } from './model';
 
 const CSV_ENTRY_PATH = 'bookmarks.csv';
@@ -21,7 +22,8 @@ export function writeBundle(
       await fileStorage.writeTextFile(`${stagingDirectory}/${CSV_ENTRY_PATH}`, csvText);
       await archiver.createArchive([stagingDirectory], archivePath);
       const entryPaths = [CSV_ENTRY_PATH, ...memoEntryPaths];
-      await verifyEntrySizes(services, archivePath, stagingDirectory, entryPaths);
+      const expectedSizes = await readStagedSizes(services, stagingDirectory, entryPaths);
+      await verifyArchive(archiver, archivePath, expectedSizes);
 
       const missingCount = rows.flatMap(row => row.memos).length - memoEntryPaths.length;
       if (missingCount > 0) {
@@ -55,19 +57,15 @@ async function stageMemos(
   return entryPaths;
 }
 
-/** The iOS archiver ignores a write error inside an entry. */
-async function verifyEntrySizes(
-  { archiver, fileStorage }: ThunkServices,
-  archivePath: string,
+async function readStagedSizes(
+  { fileStorage }: ThunkServices,
   stagingDirectory: string,
   entryPaths: readonly string[],
-): Promise<void> {
-  const entries = await archiver.listEntries(archivePath);
-  const sizeByEntryPath = new Map(entries.map(entry => [entry.path, entry.sizeBytes]));
+): Promise<Map<string, number>> {
+  const sizeByEntryPath = new Map<string, number>();
   for (const entryPath of entryPaths) {
-    const expectedBytes = await fileStorage.getFileSizeBytes(`${stagingDirectory}/${entryPath}`);
-    if (sizeByEntryPath.get(entryPath) !== expectedBytes) {
-      throw new Error(`Entry ${entryPath} is missing or does not have ${expectedBytes} bytes`);
-    }
+    const sizeBytes = await fileStorage.getFileSizeBytes(`${stagingDirectory}/${entryPath}`);
+    sizeByEntryPath.set(entryPath, sizeBytes);
   }
+  return sizeByEntryPath;
 }
