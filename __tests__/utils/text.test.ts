@@ -1,5 +1,5 @@
 import { formatCount } from '../../src/utils/formatCount';
-import { formatFileSize } from '../../src/utils/formatFileSize';
+import { formatByteCount } from '../../src/utils/formatByteCount';
 import { truncateToLine } from '../../src/utils/truncateToLine';
 
 test.each([
@@ -18,7 +18,7 @@ test.each([
   [999_500_000, '1.0 GB'],
   [5_400_000_000, '5.4 GB'],
 ])('formats %i bytes as %s', (sizeBytes, expected) => {
-  expect(formatFileSize(sizeBytes)).toBe(expected);
+  expect(formatByteCount(sizeBytes)).toBe(expected);
 });
 
 test.each([

@@ -1,13 +1,13 @@
-import { formatFileSize } from '../../src/utils/formatFileSize';
+import { formatByteCount } from '../../src/utils/formatByteCount';
 import { formatDuration } from '../../src/utils/formatTime';
 import type { UploadStatus } from './uploadStatus';
 
 export function describeStatus(status: UploadStatus, sizeBytes: number): string {
   switch (status.kind) {
     case 'queued':
-      return `${formatFileSize(sizeBytes)} · Waiting`;
+      return `${formatByteCount(sizeBytes)} · Waiting`;
     case 'uploading': {
-      const progress = `${formatFileSize(status.sentFraction * sizeBytes)} of ${formatFileSize(sizeBytes)}`;
+      const progress = `${formatByteCount(status.sentFraction * sizeBytes)} of ${formatByteCount(sizeBytes)}`;
       return status.remainingMs === null
         ? progress
         : `${progress} · ${formatDuration(status.remainingMs)} left`;

@@ -1,7 +1,7 @@
 import type { BackupFailureReason, RestoreCounts } from '../../features/backup/model';
 import type { BackupTask } from '../../features/backup/slice';
 import { formatCount } from '../../utils/formatCount';
-import { formatFileSize } from '../../utils/formatFileSize';
+import { formatByteCount } from '../../utils/formatByteCount';
 import type { SheetMessageProps } from '../overlay/SheetMessage';
 
 const KEEP_OPEN_MESSAGE = 'Keep Hearmark open. A large library can take a few minutes.';
@@ -45,7 +45,7 @@ export function describeBackupTask(task: BackupTask): SheetMessageProps {
         icon: 'check',
         tone: 'primaryTonal',
         title: 'Backup ready',
-        message: `This ${formatFileSize(task.archive.sizeBytes)} ZIP is not encrypted, so keep it somewhere private. It holds your audio, bookmarks and memos.`,
+        message: `This ${formatByteCount(task.archive.sizeBytes)} ZIP is not encrypted, so keep it somewhere private. It holds your audio, bookmarks and memos.`,
       };
     case 'restored':
       return {

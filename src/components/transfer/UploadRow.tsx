@@ -7,7 +7,7 @@ import {
   type Upload,
 } from '../../features/transfer/model';
 import { radii, spacing, type Tone } from '../../theme';
-import { formatFileSize } from '../../utils/formatFileSize';
+import { formatByteCount } from '../../utils/formatByteCount';
 import { formatDuration } from '../../utils/formatTime';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -16,7 +16,7 @@ import { IconTile } from '../IconTile';
 import { ProgressBar } from '../ProgressBar';
 
 function describeProgress(upload: ReceivingUpload): string {
-  const sizes = `${formatFileSize(upload.bytesReceived)} of ${formatFileSize(upload.bytesTotal)}`;
+  const sizes = `${formatByteCount(upload.bytesReceived)} of ${formatByteCount(upload.bytesTotal)}`;
   const remainingMs = estimateRemainingMs(upload);
   return remainingMs === null ? sizes : `${sizes} · ${formatDuration(remainingMs)} left`;
 }

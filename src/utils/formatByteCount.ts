@@ -1,5 +1,5 @@
 /** Decimal units, as phones and macOS show them: "812 KB", "956 MB", "1.4 GB". */
-export function formatFileSize(sizeBytes: number): string {
+export function formatByteCount(sizeBytes: number): string {
   const kilobytes = Math.round(sizeBytes / 1e3);
   const megabytes = Math.round(sizeBytes / 1e6);
   if (kilobytes < 1000) {
