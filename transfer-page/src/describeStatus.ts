@@ -1,17 +1,13 @@
 import { formatByteCount } from '../../src/utils/formatByteCount';
-import { formatDuration } from '../../src/utils/formatTime';
+import { formatUploadProgress } from '../../src/utils/uploadProgress';
 import type { UploadStatus } from './uploadStatus';
 
 export function describeStatus(status: UploadStatus, sizeBytes: number): string {
   switch (status.kind) {
     case 'queued':
       return `${formatByteCount(sizeBytes)} · Waiting`;
-    case 'uploading': {
-      const progress = `${formatByteCount(status.sentFraction * sizeBytes)} of ${formatByteCount(sizeBytes)}`;
-      return status.remainingMs === null
-        ? progress
-        : `${progress} · ${formatDuration(status.remainingMs)} left`;
-    }
+    case 'uploading':
+      return formatUploadProgress(status.sentFraction * sizeBytes, sizeBytes, status.remainingMs);
     case 'importing':
       return 'Finishing on your phone…';
     case 'deferred':

@@ -1,5 +1,6 @@
+import { extrapolateRemainingMs } from '../../src/utils/uploadProgress';
+
 const WINDOW_MS = 10_000;
-const MIN_ELAPSED_MS = 1_000;
 
 interface ProgressSample {
   timeMs: number;
@@ -15,9 +16,6 @@ export function createRemainingTimeEstimator(): (sample: ProgressSample) => numb
     const oldest = samples[0] ?? latest;
     const elapsedMs = latest.timeMs - oldest.timeMs;
     const progress = latest.sentFraction - oldest.sentFraction;
-    if (elapsedMs < MIN_ELAPSED_MS || progress <= 0) {
-      return null;
-    }
-    return ((1 - latest.sentFraction) * elapsedMs) / progress;
+    return extrapolateRemainingMs(elapsedMs, progress, 1 - latest.sentFraction);
   };
 }

@@ -7,8 +7,7 @@ import {
   type Upload,
 } from '../../features/transfer/model';
 import { radii, spacing, type Tone } from '../../theme';
-import { formatByteCount } from '../../utils/formatByteCount';
-import { formatDuration } from '../../utils/formatTime';
+import { formatUploadProgress } from '../../utils/uploadProgress';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import type { GlyphName } from '../Icon';
@@ -16,9 +15,7 @@ import { IconTile } from '../IconTile';
 import { ProgressBar } from '../ProgressBar';
 
 function describeProgress(upload: ReceivingUpload): string {
-  const sizes = `${formatByteCount(upload.bytesReceived)} of ${formatByteCount(upload.bytesTotal)}`;
-  const remainingMs = estimateRemainingMs(upload);
-  return remainingMs === null ? sizes : `${sizes} · ${formatDuration(remainingMs)} left`;
+  return formatUploadProgress(upload.bytesReceived, upload.bytesTotal, estimateRemainingMs(upload));
 }
 
 function describeUpload(upload: Upload): { icon: GlyphName; tone: Tone; status: string } {

@@ -1,14 +1,12 @@
 import type { NetworkInterface } from '../../services/LocalNetwork';
 import type { UploadFailureReason } from '../../services/TransferServer';
 import { padNumber } from '../../utils/formatTime';
+import { extrapolateRemainingMs } from '../../utils/uploadProgress';
 
 export const DEFAULT_PORT = 8080;
 export const BACKGROUND_TIMEOUT_MS = 5 * 60_000;
 
 const ACCESS_CODE_DIGIT_COUNT = 6;
-
-// A rate measured over less time is mostly noise.
-const MINIMUM_ESTIMATE_INTERVAL_MS = 1000;
 
 export type TransferState = 'stopped' | 'starting' | 'running' | 'noWifi' | 'error';
 
@@ -48,8 +46,5 @@ export function createAccessCode(randomUint32: number): string {
 export function estimateRemainingMs(upload: ReceivingUpload): number | null {
   const { bytesReceived, bytesTotal, startedAtMs, updatedAtMs } = upload;
   const elapsedMs = updatedAtMs - startedAtMs;
-  if (elapsedMs < MINIMUM_ESTIMATE_INTERVAL_MS || bytesReceived === 0) {
-    return null;
-  }
-  return (elapsedMs * (bytesTotal - bytesReceived)) / bytesReceived;
+  return extrapolateRemainingMs(elapsedMs, bytesReceived, bytesTotal - bytesReceived);
 }
