@@ -1,4 +1,3 @@
-import { createBackup } from '../src/features/backup/backupThunks';
 import { restorePickedBackup } from '../src/features/backup/restoreThunks';
 import { selectBackupTask } from '../src/features/backup/slice';
 import { deleteBookmark, finalizeBookmarkDeletion } from '../src/features/bookmarks/deletionThunks';
@@ -11,9 +10,10 @@ import { deleteMemo } from '../src/features/memos/thunks';
 import { openAudioFile } from '../src/features/playback/loadThunks';
 import { startRecording, stopAndSaveRecording } from '../src/features/recording/thunks';
 import type { RootState } from '../src/store/types';
+import { createBackupBytes } from './backupActions';
 import { createAudioFileFixture, createBookmarkFixture, createMemoFixture } from './factories';
 import type { FakeServices } from './fakes/createFakeServices';
-import { launchApp, launchWithLibrary, type TestApp } from './launchApp';
+import { launchApp, type TestApp } from './launchApp';
 import { createExternalFile, createInboxFile } from './receivedFiles';
 import { readStoredLibrary } from './storedLibrary';
 
@@ -70,13 +70,6 @@ export async function launchForOperation(services: FakeServices, operation: Stor
   return app;
 }
 
-async function createBackupBytes() {
-  const { dispatch, fileStorage } = await launchWithLibrary(createLibrary(interview, rehearsal));
-  await dispatch(createBackup());
-  const [archivePath = ''] = fileStorage.listFilePaths(fileStorage.cacheDirectory);
-  return fileStorage.readFile(archivePath);
-}
-
 let backupBytes: Buffer | undefined;
 
 export const STORAGE_OPERATIONS: StorageOperation[] = [
@@ -127,7 +120,7 @@ export const STORAGE_OPERATIONS: StorageOperation[] = [
   {
     name: 'restoring a backup',
     prepareApp: async app => {
-      backupBytes ??= await createBackupBytes();
+      backupBytes ??= await createBackupBytes(createLibrary(interview, rehearsal));
       app.documentPicker.pickedFiles.push(createExternalFile(app, 'Backup.zip', backupBytes));
     },
     startOperation: app => app.dispatch(restorePickedBackup()),
