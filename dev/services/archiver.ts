@@ -1,7 +1,8 @@
-import { unzipSync, zipSync } from 'fflate';
+import { zipSync } from 'fflate';
 
-import type { ArchiveEntry, Archiver } from '../../src/services/Archiver';
+import type { Archiver } from '../../src/services/Archiver';
 import { getParentPath, type PreviewFileStorage } from './fileStorage';
+import { extractZipFiles, listZipEntries } from './zipBytes';
 
 export function createArchiver(fileStorage: PreviewFileStorage): Archiver {
   async function readBytes(path: string): Promise<Uint8Array> {
@@ -30,19 +31,10 @@ export function createArchiver(fileStorage: PreviewFileStorage): Archiver {
       await fileStorage.writeBlob(archivePath, new Blob([zipSync(entries, { level: 0 })]));
     },
     async listEntries(archivePath) {
-      const entries: ArchiveEntry[] = [];
-      unzipSync(await readBytes(archivePath), {
-        filter({ name, originalSize }) {
-          entries.push({ path: name, sizeBytes: originalSize });
-          return false;
-        },
-      });
-      return entries;
+      return listZipEntries(await readBytes(archivePath));
     },
     async extractArchive(archivePath, outputDirectory) {
-      const entries = unzipSync(await readBytes(archivePath), {
-        filter: ({ name }) => !name.endsWith('/'),
-      });
+      const entries = extractZipFiles(await readBytes(archivePath));
       for (const [name, bytes] of Object.entries(entries)) {
         await fileStorage.writeBlob(`${outputDirectory}/${name}`, new Blob([bytes]));
       }

@@ -1,6 +1,7 @@
 import { posix } from 'node:path';
-import { unzipSync, zipSync } from 'fflate';
-import type { ArchiveEntry, Archiver } from '../../src/services/Archiver';
+import { zipSync } from 'fflate';
+import { extractZipFiles, listZipEntries } from '../../dev/services/zipBytes';
+import type { Archiver } from '../../src/services/Archiver';
 import type { FakeFileStorage } from './FakeFileStorage';
 
 /** Reads and writes real ZIP bytes in the fake file system. */
@@ -24,20 +25,11 @@ export class FakeArchiver implements Archiver {
   }
 
   async listEntries(archivePath: string) {
-    const entries: ArchiveEntry[] = [];
-    unzipSync(this.fileStorage.readFile(archivePath), {
-      filter: ({ name, originalSize }) => {
-        entries.push({ path: name, sizeBytes: originalSize });
-        return false;
-      },
-    });
-    return entries;
+    return listZipEntries(this.fileStorage.readFile(archivePath));
   }
 
   async extractArchive(archivePath: string, outputDirectory: string) {
-    const files = unzipSync(this.fileStorage.readFile(archivePath), {
-      filter: ({ name }) => !name.endsWith('/'),
-    });
+    const files = extractZipFiles(this.fileStorage.readFile(archivePath));
     for (const [entryPath, content] of Object.entries(files)) {
       this.fileStorage.addFile(posix.join(outputDirectory, entryPath), content);
     }
