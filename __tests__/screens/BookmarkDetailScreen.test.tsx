@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createMemoFixture } from '../../test/factories';
+import { failWrites } from '../../test/faultInjection';
 import { type TestApp } from '../../test/launchApp';
-import { failWrites } from '../../test/player/faultInjection';
 import { POINT, RANGE } from '../../test/player/fixtures';
 import { renderPlayer } from '../../test/player/screenActions';
 import { readStoredBookmarks } from '../../test/player/storeActions';

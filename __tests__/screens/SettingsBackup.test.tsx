@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { strToU8, zipSync } from 'fflate';
 import { createBackupBytes } from '../../test/backupActions';
+import { deferResults } from '../../test/faultInjection';
 import { advanceTime } from '../../test/launchApp';
 import { AUDIO_FILE, BOOKMARK, createMemo } from '../../test/memoActions';
-import { deferResults } from '../../test/player/faultInjection';
 import { createExternalFile } from '../../test/receivedFiles';
 import { pressButton, renderApp, runAndSettle } from '../../test/renderApp';
 

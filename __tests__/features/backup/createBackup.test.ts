@@ -5,9 +5,9 @@ import { editBookmark } from '../../../src/features/bookmarks/thunks';
 import { selectPendingNotice } from '../../../src/features/notices/slice';
 import { RESERVED_BYTES } from '../../../src/features/storage/freeSpace';
 import { backUpApp, readManifest, takeBackupTask } from '../../../test/backupActions';
+import { deferResults, failNextWrite, failWrites } from '../../../test/faultInjection';
 import { advanceTime, type TestApp } from '../../../test/launchApp';
 import { AUDIO_FILE, BOOKMARK, createMemo, launchWithMemos } from '../../../test/memoActions';
-import { deferResults, failWrites } from '../../../test/player/faultInjection';
 
 const memo = createMemo();
 const audioEntryPath = `audio/${AUDIO_FILE.id}.mp3`;
@@ -59,7 +59,7 @@ describe('the archive', () => {
 
   test('includes an edit whose first save failed', async () => {
     const app = await launchWithMemos(memo);
-    jest.spyOn(app.database, 'runStatement').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    failNextWrite(app);
     await app.dispatch(editBookmark(BOOKMARK.id, { title: 'Edited' }));
 
     const archiveBytes = await readNewBackup(app);

@@ -7,8 +7,8 @@ import { deleteAudioFile } from '../../../src/features/library/thunks';
 import { selectPendingNotice } from '../../../src/features/notices/slice';
 import { leaveAudioFile, openAudioFile } from '../../../src/features/playback/loadThunks';
 import { createMemoFixture } from '../../../test/factories';
+import { deferResults, failWrites } from '../../../test/faultInjection';
 import { advanceTime, relaunchApp, type TestApp } from '../../../test/launchApp';
-import { deferResults, failWrites } from '../../../test/player/faultInjection';
 import { INTERVIEW, LECTURE, POINT, RANGE } from '../../../test/player/fixtures';
 import {
   launchPlayer,

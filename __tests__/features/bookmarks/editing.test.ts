@@ -1,8 +1,8 @@
 import { editBookmark, moveBookmarkBound } from '../../../src/features/bookmarks/thunks';
 import { selectPendingNotice } from '../../../src/features/notices/slice';
 import { openAudioFile } from '../../../src/features/playback/loadThunks';
+import { deferResults, failWrites } from '../../../test/faultInjection';
 import { advanceTime } from '../../../test/launchApp';
-import { deferResults, failWrites } from '../../../test/player/faultInjection';
 import { INTERVIEW, LECTURE, POINT, RANGE } from '../../../test/player/fixtures';
 import {
   launchPlayer,

@@ -6,6 +6,7 @@ import { openAudioFile } from '../../../src/features/playback/loadThunks';
 import { parseCsv } from '../../../test/export/readers';
 import { shareExport } from '../../../test/export/storeActions';
 import { createAudioFileFixture, createBookmarkFixture } from '../../../test/factories';
+import { failWrites } from '../../../test/faultInjection';
 import { launchWithLibrary } from '../../../test/launchApp';
 import { readStoredLibrary } from '../../../test/storedLibrary';
 
@@ -100,7 +101,7 @@ describe('exporting after an edit failed to save', () => {
   async function launchWithUnsavedEdit() {
     const app = await launchWithBookmarks();
     await app.dispatch(openAudioFile(INTERVIEW.id));
-    const writeSpy = jest.spyOn(app.database, 'runStatement').mockRejectedValue(new Error('FULL'));
+    const writeSpy = failWrites(app);
     await app.dispatch(editBookmark(BOOKMARK.id, { note: 'Edited' }));
     return { app, writeSpy };
   }

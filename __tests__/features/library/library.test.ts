@@ -10,6 +10,7 @@ import {
   createBookmarkFixture,
   createMemoFixture,
 } from '../../../test/factories';
+import { failWrites } from '../../../test/faultInjection';
 import { launchWithLibrary, relaunchApp, type TestApp } from '../../../test/launchApp';
 import { readStoredLibrary } from '../../../test/storedLibrary';
 
@@ -44,7 +45,7 @@ async function launchPlayingInterview() {
 
 async function launchWithFailingWrites() {
   const app = await launchWithLibrary(LIBRARY);
-  jest.spyOn(app.database, 'runStatement').mockRejectedValue(new Error('SQLITE_FULL'));
+  failWrites(app);
   return app;
 }
 

@@ -1,7 +1,7 @@
 import { selectPendingNotice } from '../../../src/features/notices/slice';
 import { seekToPosition } from '../../../src/features/playback/transportThunks';
+import { deferResults, failWrites } from '../../../test/faultInjection';
 import { advanceTime } from '../../../test/launchApp';
-import { deferResults, failWrites } from '../../../test/player/faultInjection';
 import { INTERVIEW, POINT, RANGE } from '../../../test/player/fixtures';
 import {
   launchPlayer,

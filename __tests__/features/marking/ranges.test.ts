@@ -3,7 +3,7 @@ import { selectPendingRange } from '../../../src/features/marking/slice';
 import { selectPendingNotice } from '../../../src/features/notices/slice';
 import { leaveAudioFile, openAudioFile } from '../../../src/features/playback/loadThunks';
 import { seekToPosition } from '../../../src/features/playback/transportThunks';
-import { deferResults, failWrites } from '../../../test/player/faultInjection';
+import { deferResults, failWrites } from '../../../test/faultInjection';
 import { LECTURE } from '../../../test/player/fixtures';
 import {
   launchPlayer,

@@ -1,6 +1,7 @@
 import { selectMemoPlayback } from '../../../src/features/memos/slice';
 import { deleteMemo, playMemo, stopMemo } from '../../../src/features/memos/thunks';
 import { selectPendingNotice } from '../../../src/features/notices/slice';
+import { failWrites } from '../../../test/faultInjection';
 import {
   createMemo,
   getShownMemos,
@@ -133,7 +134,7 @@ describe('deleting a memo', () => {
 
   test('keeps the memo and its file if the row cannot be deleted', async () => {
     const app = await launchWithMemos(firstMemo);
-    jest.spyOn(app.database, 'runStatement').mockRejectedValue(new Error('SQLITE_FULL'));
+    failWrites(app);
 
     await app.dispatch(deleteMemo(firstMemo));
 

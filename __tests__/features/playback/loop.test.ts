@@ -10,7 +10,7 @@ import {
   releasePlayedRange,
   seekToPosition,
 } from '../../../src/features/playback/transportThunks';
-import { deferResults } from '../../../test/player/faultInjection';
+import { deferResults } from '../../../test/faultInjection';
 import { LECTURE, POINT, RANGE } from '../../../test/player/fixtures';
 import { launchPlayer, playToPosition } from '../../../test/player/storeActions';
 

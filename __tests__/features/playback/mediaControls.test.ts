@@ -3,8 +3,8 @@ import { selectPendingRange } from '../../../src/features/marking/slice';
 import { openAudioFile } from '../../../src/features/playback/loadThunks';
 import { selectIsPlaying } from '../../../src/features/playback/slice';
 import { changeSetting } from '../../../src/features/settings/thunks';
+import { deferResults, failWrites } from '../../../test/faultInjection';
 import { advanceTime, relaunchApp } from '../../../test/launchApp';
-import { deferResults, failWrites } from '../../../test/player/faultInjection';
 import { INTERVIEW, LECTURE } from '../../../test/player/fixtures';
 import {
   launchPlayer,

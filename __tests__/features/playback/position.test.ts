@@ -8,8 +8,8 @@ import {
   seekToPosition,
   togglePlayback,
 } from '../../../src/features/playback/transportThunks';
+import { deferResults, failWrites } from '../../../test/faultInjection';
 import { relaunchApp } from '../../../test/launchApp';
-import { deferResults, failWrites } from '../../../test/player/faultInjection';
 import { INTERVIEW, LECTURE } from '../../../test/player/fixtures';
 import {
   launchPlayer,

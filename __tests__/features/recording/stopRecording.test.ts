@@ -8,6 +8,7 @@ import {
   stopAndSaveRecording,
 } from '../../../src/features/recording/thunks';
 import { TRANSCRIPTION_DELAY_MS } from '../../../test/fakes/FakeTranscriber';
+import { failNextWrite } from '../../../test/faultInjection';
 import { advanceTime, relaunchApp, type TestApp } from '../../../test/launchApp';
 import {
   AUDIO_FILE,
@@ -26,7 +27,7 @@ async function recordFiveSeconds() {
 
 async function recordAndFailInsert() {
   const app = await recordFiveSeconds();
-  jest.spyOn(app.database, 'runStatement').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  failNextWrite(app);
   await app.dispatch(stopAndSaveRecording('finished'));
   return app;
 }

@@ -1,6 +1,7 @@
 import { selectPendingNotice } from '../../../src/features/notices/slice';
 import { selectSettings } from '../../../src/features/settings/slice';
 import { changeSetting, openSystemSettings } from '../../../src/features/settings/thunks';
+import { failWrites } from '../../../test/faultInjection';
 import { createPhone, launchApp, launchWithLibrary, relaunchApp } from '../../../test/launchApp';
 
 test("starts with the defaults and the device's language", async () => {
@@ -37,7 +38,7 @@ test.each([
 describe('a setting that cannot be written', () => {
   async function failToChangeSetting() {
     const app = await launchWithLibrary();
-    jest.spyOn(app.database, 'runStatement').mockRejectedValue(new Error('SQLITE_FULL'));
+    failWrites(app);
     await app.dispatch(changeSetting('skipBackSec', 60));
     return app.getState();
   }

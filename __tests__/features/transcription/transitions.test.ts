@@ -3,6 +3,7 @@ import { changeSetting } from '../../../src/features/settings/thunks';
 import { joinSegments } from '../../../src/features/transcription/model';
 import { retryTranscription } from '../../../src/features/transcription/thunks';
 import { CANNED_TRANSCRIPT, TRANSCRIPTION_DELAY_MS } from '../../../test/fakes/FakeTranscriber';
+import { failNextWrite, failWrites } from '../../../test/faultInjection';
 import { advanceTime } from '../../../test/launchApp';
 import {
   createMemo,
@@ -113,7 +114,7 @@ describe('a running memo', () => {
 
   test('is shown as failed, and not run again, if its result cannot be stored', async () => {
     const app = await launchWithMemos(pendingMemo);
-    jest.spyOn(app.database, 'runStatement').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    failNextWrite(app);
 
     await advanceTime(3 * TRANSCRIPTION_DELAY_MS);
 
@@ -158,7 +159,7 @@ describe('Retry', () => {
 
   test('reports a failed write and leaves the memo failed', async () => {
     const app = await launchWithMemos(failedMemo);
-    jest.spyOn(app.database, 'runStatement').mockRejectedValue(new Error('SQLITE_FULL'));
+    failWrites(app);
 
     await app.dispatch(retryTranscription(failedMemo));
 

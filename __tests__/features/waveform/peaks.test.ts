@@ -3,6 +3,7 @@ import { selectPendingNotice } from '../../../src/features/notices/slice';
 import { openAudioFile } from '../../../src/features/playback/loadThunks';
 import { insertChunk } from '../../../src/features/waveform/repository';
 import { loadOverviewBars, loadRangeBars } from '../../../src/features/waveform/thunks';
+import { deferResults, failWrites } from '../../../test/faultInjection';
 import {
   advanceTime,
   createPhone,
@@ -11,7 +12,6 @@ import {
   relaunchApp,
   type TestApp,
 } from '../../../test/launchApp';
-import { deferResults, failWrites } from '../../../test/player/faultInjection';
 import { INTERVIEW, LECTURE } from '../../../test/player/fixtures';
 import {
   launchPlayer,

@@ -1,4 +1,4 @@
-import { advanceTime, type TestApp } from '../launchApp';
+import { advanceTime, type TestApp } from './launchApp';
 
 type AsyncMethod = (...parameters: never[]) => Promise<unknown>;
 
@@ -20,4 +20,8 @@ export function deferResults<Name extends string>(fake: Record<Name, AsyncMethod
 /** Every write fails until `mockRestore` is called on the result. */
 export function failWrites({ database }: TestApp) {
   return jest.spyOn(database, 'runStatement').mockRejectedValue(new Error('SQLITE_FULL'));
+}
+
+export function failNextWrite({ database }: TestApp) {
+  jest.spyOn(database, 'runStatement').mockRejectedValueOnce(new Error('SQLITE_FULL'));
 }
