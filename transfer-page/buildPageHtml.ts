@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { buildSync } from 'esbuild';
 
-import { darkColors, lightColors, type Palette } from '../src/theme/colors';
+import { darkPalette, lightPalette, type Palette } from '../src/theme/colors';
 
 const ICON_PATH = path.join(__dirname, '../assets/icon/icon.svg');
 
@@ -28,8 +28,8 @@ function formatColorProperties(colors: Palette): string {
 export function buildPageHtml(): string {
   const iconUrl = `data:image/svg+xml;base64,${readFileSync(ICON_PATH, 'base64')}`;
   const styles = [
-    formatColorProperties(lightColors),
-    `@media (prefers-color-scheme:dark){${formatColorProperties(darkColors)}}`,
+    formatColorProperties(lightPalette),
+    `@media (prefers-color-scheme:dark){${formatColorProperties(darkPalette)}}`,
     bundleEntry('styles/index.css'),
   ].join('');
 

@@ -1,4 +1,4 @@
-import { darkColors, lightColors, type ColorName } from '../../src/theme/colors';
+import { darkPalette, lightPalette, type ColorName } from '../../src/theme/colors';
 import { tones } from '../../src/theme/tones';
 
 const SURFACES: ColorName[] = ['background', 'surface', 'surfaceContainer'];
@@ -39,8 +39,8 @@ test.each([
 });
 
 describe.each([
-  ['light', lightColors],
-  ['dark', darkColors],
+  ['light', lightPalette],
+  ['dark', darkPalette],
 ])('the %s palette', (_name, colors) => {
   test.each(TONE_PAIRS)('gives the tone %s on %s a contrast of 4.5', (content, container) => {
     expect(getContrastRatio(colors[content], colors[container])).toBeGreaterThanOrEqual(4.5);

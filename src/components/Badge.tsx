@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: spacing.sm,
     paddingVertical: 3,
-    borderRadius: radii.chip,
+    borderRadius: radii.badge,
   },
   label: { flexShrink: 1 },
 });

@@ -1,5 +1,5 @@
 // Teal (primary) means playback and actions. Amber (accent, marker) means a bookmark and nothing else.
-export const lightColors = {
+export const lightPalette = {
   background: '#EFF3F6',
   surface: '#FFFFFF',
   surfaceContainer: '#E2E9EF',
@@ -24,10 +24,10 @@ export const lightColors = {
   transparent: '#00000000',
 };
 
-export type ColorName = keyof typeof lightColors;
+export type ColorName = keyof typeof lightPalette;
 export type Palette = Record<ColorName, string>;
 
-export const darkColors: Palette = {
+export const darkPalette: Palette = {
   background: '#0C1218',
   surface: '#161F28',
   surfaceContainer: '#222E3A',

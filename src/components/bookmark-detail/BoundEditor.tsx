@@ -91,7 +91,7 @@ export function BoundEditor({ bookmarkId, boundName, positionMs }: BoundEditorPr
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
-  time: { flexGrow: 1, justifyContent: 'center', borderRadius: radii.chip },
+  time: { flexGrow: 1, justifyContent: 'center', borderRadius: radii.badge },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, maxWidth: '100%' },
   chip: { paddingHorizontal: spacing.sm },
 });
