@@ -1,12 +1,12 @@
 import { Platform } from 'react-native';
 
-import { incomingFilesModule, type QueuedFile } from '../../modules/incoming-files';
+import { incomingFilesModule, type IncomingFile } from '../../modules/incoming-files';
 import type { Unsubscribe } from '../services/EventSource';
 import type { IncomingFiles } from '../services/IncomingFiles';
 import type { ReceivedFile } from '../services/ReceivedFile';
 import { retainedCopyDirectory, retainInboxCopy } from './inboxCopies';
 
-async function receiveQueuedFile(file: QueuedFile): Promise<ReceivedFile> {
+async function receiveIncomingFile(file: IncomingFile): Promise<ReceivedFile> {
   const { uri, isInboxCopy, name = null, mimeType = null, sizeBytes = null } = file;
   return {
     location: isInboxCopy ? await retainInboxCopy(uri) : { kind: 'external', uri },
@@ -22,7 +22,7 @@ export const incomingFiles: IncomingFiles = {
 
   async takeQueuedFiles(): Promise<ReceivedFile[]> {
     const queuedFiles = await incomingFilesModule.takeQueuedFiles();
-    return Promise.all(queuedFiles.map(receiveQueuedFile));
+    return Promise.all(queuedFiles.map(receiveIncomingFile));
   },
 
   subscribe(listener): Unsubscribe {
