@@ -36,16 +36,23 @@ describe('the archive', () => {
     });
   });
 
-  test('is named after the time, and replaces the previous one', async () => {
+  test('is named after the time', async () => {
     const app = await launchWithMemos(memo);
-    await backUpApp(app);
     jest.setSystemTime(new Date('2026-04-02T08:05:00Z'));
 
-    await backUpApp(app);
+    const archive = await backUpApp(app);
 
-    expect(app.fileStorage.listFilePaths('/cache')).toEqual([
-      '/cache/exports/backup/Hearmark backup 2026-04-02 08.05.zip',
-    ]);
+    expect(archive.path).toBe('/cache/exports/backup/Hearmark backup 2026-04-02 08.05.zip');
+  });
+
+  test('replaces the previous one', async () => {
+    const app = await launchWithMemos(memo);
+    await backUpApp(app);
+    await advanceTime(60_000);
+
+    const archive = await backUpApp(app);
+
+    expect(app.fileStorage.listFilePaths('/cache')).toEqual([archive.path]);
   });
 
   test('omits the memo file of a bookmark that was just deleted', async () => {

@@ -42,10 +42,15 @@ test.each([
 });
 
 describe('starting', () => {
-  test('binds the Wi-Fi address and keeps the screen on', async () => {
+  test('binds the Wi-Fi address', async () => {
     await app.dispatch(startTransfer());
 
     expect(app.transferServer.options).toMatchObject(FIRST_BINDING);
+  });
+
+  test('keeps the screen on', async () => {
+    await app.dispatch(startTransfer());
+
     expect(app.keepAwake.isScreenKeptOn).toBe(true);
   });
 
@@ -99,10 +104,15 @@ test('keeps a fallback port and the code when the address changes', async () => 
 describe('a running server', () => {
   beforeEach(() => app.dispatch(startTransfer()));
 
-  test('stops and lets the screen lock on Stop', async () => {
+  test('stops on Stop', async () => {
     await app.dispatch(stopTransfer());
 
     expect(app.transferServer.options).toBeNull();
+  });
+
+  test('lets the screen lock on Stop', async () => {
+    await app.dispatch(stopTransfer());
+
     expect(app.keepAwake.isScreenKeptOn).toBe(false);
   });
 
@@ -161,8 +171,11 @@ describe('in the background', () => {
     await enterLifecycleState('background');
   });
 
-  test('the server has a five-minute native timeout and background time', () => {
+  test('the server has a five-minute native timeout', () => {
     expect(app.transferServer.stopTimeoutMs).toBe(300_000);
+  });
+
+  test('the app has a background task', () => {
     expect(app.localNetwork.hasBackgroundTask).toBe(true);
   });
 
