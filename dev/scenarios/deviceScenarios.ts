@@ -28,6 +28,7 @@ export const DEVICE_SCENARIOS = {
     fileStorage.moveFile = waitForever;
     fileStorage.writeTextFile = waitForever;
   }),
+  'slow-save': defineScenario(({ documentPicker }) => (documentPicker.saveFileCopy = waitForever)),
   'export-error': defineScenario(({ fileStorage }) => (fileStorage.writeTextFile = rejectCall)),
   'slow-load': defineScenario(({ playback }) => (playback.loadAudioFile = waitForever)),
   'slow-seek': defineScenario(({ playback }) => (playback.seekToPosition = waitForever)),

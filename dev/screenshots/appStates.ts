@@ -219,6 +219,13 @@ export const APP_STATES = [
     pressButton('Back up'),
     showText('Backup ready'),
   ),
+  defineState(
+    'settings-backup-saving',
+    'slow-save',
+    openSettings,
+    pressButton('Back up'),
+    pressButton('Save to Files'),
+  ),
   defineState('settings-backup-failed', 'low-storage', openSettings, pressButton('Back up')),
   defineState('settings-restoring', 'slow-storage', openSettings, pickFiles('Restore', AUDIO_PATH)),
   defineState(
