@@ -111,7 +111,7 @@ test('shows a result that the phone reports after the request has ended', async 
 }) => {
   server.completesUploads = false;
   await transferPage.dropFiles(transferPage.createFile('talk.mp3'));
-  await transferPage.getRow('may need an answer from you').waitFor();
+  await transferPage.getRow('Check your phone if this takes a while').waitFor();
 
   server.completeUpload((await server.waitForEvent('uploadDone')).uploadId, null);
 

@@ -25,11 +25,14 @@ const recordMemo = [...openRecorder, showText('0:02')];
 const openExport = [openPlayer, pressButton('Export')];
 const openTransfer = [openImport, pressButton('Transfer over Wi-Fi')];
 
-const restoreOwnBackup: Step = async page => {
+const restoreOntoEmptyLibrary: Step = async page => {
   await pressButton('Back up')(page);
   const download = page.waitForEvent('download');
   await pressButton('Share')(page);
-  await pickFiles('Restore', await (await download).path())(page);
+  const backupPath = await (await download).path();
+  await page.goto(page.url().replace('scenario=sample', 'scenario=empty'));
+  await openSettings(page);
+  await pickFiles('Restore', backupPath)(page);
 };
 
 export const APP_STATES = [
@@ -232,7 +235,7 @@ export const APP_STATES = [
     'settings-restored',
     'sample',
     openSettings,
-    restoreOwnBackup,
+    restoreOntoEmptyLibrary,
     showText('Restore finished'),
   ),
   defineState('settings-restore-failed', 'sample', openSettings, pickFiles('Restore', AUDIO_PATH)),

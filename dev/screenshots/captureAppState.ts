@@ -6,7 +6,7 @@ import type { ScreenState } from './steps';
 
 // Lets sheets open and lists scroll, which the page does not announce.
 const SETTLE_MS = 700;
-const THEME_CHANGE_MS = 300;
+const THEME_CHANGE_MS = 600;
 
 const SCENARIOS_WITHOUT_PEAKS: ScenarioName[] = ['no-waveform', 'slow-load'];
 

@@ -54,7 +54,7 @@ const STATES: Record<string, (context: StateContext) => Promise<unknown>> = {
   importing: async ({ page, server, transferPage }) => {
     server.completesUploads = false;
     await transferPage.dropFiles(transferPage.createFile('Long audiobook.m4b'));
-    await page.getByText('may need an answer from you').waitFor();
+    await page.getByText('Check your phone if this takes a while').waitFor();
   },
   unreachable: async context => {
     await addRows(context);

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { radii, spacing, tones, usePalette, type Tone } from '../theme';
+import { BUTTON_HEIGHT, radii, spacing, tones, usePalette, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type GlyphName } from './Icon';
 import { PressTarget, type PressTargetProps } from './PressTarget';
@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
   },
   regular: {
-    minHeight: 52,
+    minHeight: BUTTON_HEIGHT,
     gap: spacing.sm,
     paddingHorizontal: 20,
     paddingVertical: spacing.sm,

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../theme';
 import { MessageText } from './MessageText';
+import { useIsLargeText } from './useIsLargeText';
 
 interface EmptyStateProps {
   picture: ReactNode;
@@ -12,9 +13,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ picture, title, message, children }: EmptyStateProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-      {picture}
+      {!isLargeText && picture}
       <MessageText title={title} message={message} />
       {children}
     </ScrollView>

@@ -3,5 +3,16 @@ import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 
 export function LinkRow(props: ComponentProps<typeof ListRow>): ReactElement {
-  return <ListRow trailing={<Icon name="next" color="onSurfaceVariant" size={20} />} {...props} />;
+  return (
+    <ListRow
+      trailing={
+        <Icon
+          name="next"
+          color={props.disabled ? 'outlineVariant' : 'onSurfaceVariant'}
+          size={20}
+        />
+      }
+      {...props}
+    />
+  );
 }

@@ -12,23 +12,31 @@ import { selectSettings } from '../features/settings/slice';
 import { changeSetting } from '../features/settings/thunks';
 import type { ScreenProps } from '../navigation/types';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { useIsLargeText } from '../components/useIsLargeText';
 
 export function TranscriptionLanguageScreen({
   navigation,
 }: ScreenProps<'TranscriptionLanguage'>): ReactElement {
+  const isLargeText = useIsLargeText();
   const dispatch = useAppDispatch();
   const { transcriptLocale } = useAppSelector(selectSettings);
   const languages = useLanguages();
+  const hint = (
+    <Callout
+      icon="info"
+      tone="neutral"
+      message={`Memos are transcribed on this phone, so their language must be installed. ${INSTALL_LANGUAGE_HINT}`}
+    />
+  );
 
   return (
     <Screen>
-      <ScreenHeader title="Transcription language" onBack={() => navigation.goBack()} />
+      <ScreenHeader
+        title={isLargeText ? 'Language' : 'Transcription language'}
+        onBack={() => navigation.goBack()}
+      />
       <ScrollBody>
-        <Callout
-          icon="info"
-          tone="neutral"
-          message={`Memos are transcribed on this phone, so their language must be installed. ${INSTALL_LANGUAGE_HINT}`}
-        />
+        {!isLargeText && hint}
         {languages === null && <Spinner label="Loading languages" />}
         {languages?.length === 0 && (
           <Callout
@@ -50,6 +58,7 @@ export function TranscriptionLanguageScreen({
             ))}
           </SettingsSection>
         )}
+        {isLargeText && hint}
       </ScrollBody>
     </Screen>
   );

@@ -1,5 +1,5 @@
 export type { ColorName } from './colors';
 export { createStyleHook, useIsDarkMode, usePalette } from './hooks';
-export { MAX_CONTENT_WIDTH, radii, spacing, TOUCH_TARGET_SIZE } from './metrics';
+export { BUTTON_HEIGHT, MAX_CONTENT_WIDTH, radii, spacing, TOUCH_TARGET_SIZE } from './metrics';
 export { tones, type Tone } from './tones';
 export { inputTextStyle, typography, type TextVariantName } from './typography';

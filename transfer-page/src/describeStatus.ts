@@ -11,7 +11,7 @@ export function describeStatus(status: UploadStatus, sizeBytes: number): string 
     case 'importing':
       return 'Finishing on your phone…';
     case 'deferred':
-      return 'Finishing on your phone, which may need an answer from you';
+      return 'Finishing… Check your phone if this takes a while';
     case 'done':
       return 'Added to Library';
     case 'cancelled':

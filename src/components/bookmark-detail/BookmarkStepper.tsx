@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { selectBookmarks } from '../../features/bookmarks/slice';
 import { useAppSelector } from '../../store/hooks';
-import { createStyleHook, radii } from '../../theme';
+import { BUTTON_HEIGHT, createStyleHook, radii } from '../../theme';
 import { AnnouncedText } from '../AnnouncedText';
 import { IconButton } from '../IconButton';
 
@@ -46,6 +46,7 @@ const useStyles = createStyleHook(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
+    minHeight: BUTTON_HEIGHT,
     borderRadius: radii.sheet,
     backgroundColor: colors.surfaceContainer,
   },

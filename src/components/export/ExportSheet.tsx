@@ -54,14 +54,16 @@ export function ExportSheet({ scope: initialScope, onClosed }: ExportSheetProps)
 
   function renderFormatRow(formatName: ExportFormatName): ReactElement {
     const { title, description, icon, tone } = EXPORT_OPTIONS[formatName];
+    const isPreparing = preparingFormat === formatName;
+    const enabledDescription = isPreparing ? 'Preparing the file…' : description;
     const lacksMemos = formatName === 'zip' && summary?.memoCount === 0;
     return (
       <ListRow
         key={formatName}
         title={title}
-        description={lacksMemos ? 'Record a voice memo to use this' : description}
+        description={lacksMemos ? 'Record a voice memo to use this' : enabledDescription}
         leading={<IconTile icon={icon} tone={tone} />}
-        trailing={preparingFormat === formatName && <Spinner label="Preparing the file" />}
+        trailing={isPreparing && <Spinner label="Preparing the file" />}
         disabled={isDisabled || lacksMemos}
         onPress={() => void exportFormat(formatName)}
       />
@@ -73,7 +75,7 @@ export function ExportSheet({ scope: initialScope, onClosed }: ExportSheetProps)
       <Sheet
         overlay={overlay}
         title="Editor markers"
-        subtitle="How to import in each editor"
+        subtitle="Choose your editor"
         footer={<Button label="Back" tone="neutral" onPress={() => setIsChoosingEditor(false)} />}
       >
         <ExportStatus summary={summary} hasFailed={hasFailed} />

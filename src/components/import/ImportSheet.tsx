@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { importPickedFiles } from '../../features/import/thunks';
 import { useAppDispatch } from '../../store/hooks';
+import { Callout } from '../Callout';
 import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
 import { Sheet } from '../overlay/Sheet';
@@ -12,7 +13,7 @@ export function ImportSheet({ onClosed }: { onClosed: () => void }): ReactElemen
   const navigation = useNavigation();
   const overlay = useOverlay(onClosed);
   return (
-    <Sheet overlay={overlay} title="Import" subtitle="Or share audio to Hearmark from any app">
+    <Sheet overlay={overlay} title="Import">
       <ListRow
         title="From Files"
         description="Choose one or several audio files"
@@ -24,6 +25,11 @@ export function ImportSheet({ onClosed }: { onClosed: () => void }): ReactElemen
         description="Send large files from a computer"
         leading={<IconTile icon="wifi" tone="primaryTonal" />}
         onPress={() => overlay.closeOverlay(() => navigation.navigate('Transfer'))}
+      />
+      <Callout
+        icon="export"
+        tone="muted"
+        message="You can also share audio to Hearmark from any app."
       />
     </Sheet>
   );

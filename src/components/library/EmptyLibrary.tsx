@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { radii, spacing, usePalette } from '../../theme';
 import { Button } from '../Button';
@@ -7,7 +7,8 @@ import { Card } from '../Card';
 import { EmptyState } from '../EmptyState';
 import { Footnote } from '../Footnote';
 import { buildBarsPath, buildVerticalLinesPath } from '../timeline/svgPaths';
-import { useBottomPadding } from '../useBottomPadding';
+import { ScreenFooter } from '../ScreenFooter';
+import { useIsLargeText } from '../useIsLargeText';
 
 const PICTURE_LEVELS = Uint8Array.of(
   12,
@@ -36,7 +37,10 @@ const PLAYED_BAR_COUNT = 13;
 const BAR_PITCH = 10;
 
 export function EmptyLibrary({ onImport }: { onImport: () => void }): ReactElement {
-  const bottomPadding = useBottomPadding();
+  const isLargeText = useIsLargeText();
+  const importButton = (
+    <Button label="Import" icon="add" style={styles.importButton} onPress={onImport} />
+  );
   return (
     <>
       <EmptyState
@@ -44,11 +48,15 @@ export function EmptyLibrary({ onImport }: { onImport: () => void }): ReactEleme
         title="No audio yet"
         message="Add an interview, a rehearsal or an audiobook, then mark what matters as you listen."
       >
-        <Button label="Import" icon="add" style={styles.importButton} onPress={onImport} />
+        {!isLargeText && importButton}
       </EmptyState>
-      <View style={[styles.footer, bottomPadding]}>
-        <Footnote icon="lock" text="Everything stays on this phone" />
-      </View>
+      <ScreenFooter>
+        {isLargeText ? (
+          importButton
+        ) : (
+          <Footnote icon="lock" text="Everything stays on this phone" />
+        )}
+      </ScreenFooter>
     </>
   );
 }
@@ -81,5 +89,4 @@ function MarkedAudioPicture(): ReactElement {
 const styles = StyleSheet.create({
   picture: { padding: 22, borderRadius: radii.sheet },
   importButton: { minWidth: 160 },
-  footer: { paddingTop: spacing.sm, paddingHorizontal: spacing.xl },
 });

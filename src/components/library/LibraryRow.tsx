@@ -13,6 +13,7 @@ import { HighlightedText } from '../search/HighlightedText';
 import { OverviewWaveform } from './OverviewWaveform';
 import { SwipeToDelete } from './SwipeToDelete';
 import { useOpenPlayer } from './useOpenPlayer';
+import { useIsLargeText } from '../useIsLargeText';
 
 export interface FileAction extends LibraryEntry {
   kind: 'rename' | 'delete';
@@ -35,13 +36,18 @@ export const LibraryRow = memo(function LibraryRow({
   terms,
   onAction,
 }: LibraryRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const styles = useStyles();
   const openPlayer = useOpenPlayer();
   // Re-renders on a return to the foreground, because formatLastOpened reads the current date.
   useAppSelector(selectIsInForeground);
   const { audioFile, bookmarkCount } = entry;
   const details = [formatDuration(audioFile.durationMs), formatLastOpened(audioFile.lastOpenedAt)];
-  const titleProps = { variant: 'bodyStrong', numberOfLines: 2, style: styles.title } as const;
+  const titleProps = {
+    variant: 'bodyStrong',
+    numberOfLines: isLargeText ? 3 : 2,
+    style: styles.title,
+  } as const;
 
   function handleAccessibilityAction({
     nativeEvent: { actionName },

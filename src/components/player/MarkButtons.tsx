@@ -10,8 +10,10 @@ import { Icon } from '../Icon';
 import { PressTarget } from '../PressTarget';
 import { useIsShortScreen } from '../useIsShortScreen';
 import { useMarkPress } from './useMarkPress';
+import { useIsLargeText } from '../useIsLargeText';
 
 export function MarkButtons(): ReactElement {
+  const isLargeText = useIsLargeText();
   const styles = useStyles();
   const isShortScreen = useIsShortScreen();
   const canMark = useAppSelector(selectCanMark);
@@ -29,7 +31,7 @@ export function MarkButtons(): ReactElement {
         style={[styles.button, styles.pointButton]}
         {...pointHandlers}
       >
-        <Icon name="bookmark" color="onAccent" size={22} />
+        {!isLargeText && <Icon name="bookmark" color="onAccent" size={22} />}
         <AppText variant="controlLarge" color="onAccent">
           Bookmark
         </AppText>

@@ -82,7 +82,7 @@ export function QuickActionBar({ bookmark, onEdit }: QuickActionBarProps): React
 const styles = StyleSheet.create({
   bar: { paddingTop: spacing.xs },
   actions: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
-  status: { flex: 1, paddingLeft: spacing.xs },
+  status: { flex: 1, paddingHorizontal: spacing.xs },
   undo: { paddingHorizontal: spacing.xs },
   titles: { flexDirection: 'row', gap: spacing.sm },
   title: { flexGrow: 1, flexShrink: 1, minWidth: 72 },

@@ -5,6 +5,7 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { IconTile } from '../IconTile';
+import { useIsLargeText } from '../useIsLargeText';
 
 interface RetryCardProps {
   title: string;
@@ -13,18 +14,21 @@ interface RetryCardProps {
 }
 
 export function RetryCard({ title, message, onRetry }: RetryCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const retryButton = <Button label="Try again" icon="retry" tone="neutral" onPress={onRetry} />;
   return (
     <Card style={styles.card}>
       <View style={styles.titleRow}>
-        <IconTile icon="warning" tone="error" />
+        {!isLargeText && <IconTile icon="warning" tone="error" />}
         <AppText role="heading" variant="bodyStrong" style={styles.title}>
           {title}
         </AppText>
       </View>
+      {isLargeText && retryButton}
       <AppText variant="secondary" color="onSurfaceVariant">
         {message}
       </AppText>
-      <Button label="Try again" icon="retry" tone="neutral" onPress={onRetry} />
+      {!isLargeText && retryButton}
     </Card>
   );
 }

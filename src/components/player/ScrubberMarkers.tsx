@@ -7,9 +7,11 @@ import { buildBandsPath, buildVerticalLinesPath } from '../timeline/svgPaths';
 import { useVisibleBookmarks } from './useVisibleBookmarks';
 
 export const MARKERS_HEIGHT = 19;
-export const BAND_TOP = 14;
+export const BAND_TOP = 15;
 
-const TICK_TOP = 11;
+// Ticks end above the bands, so that the two stay distinct where they are dense.
+const TICK_TOP = 7;
+const TICK_BOTTOM = 12;
 const TICK_WIDTH = 2;
 
 export const ScrubberMarkers = memo(function ScrubberMarkers({
@@ -31,7 +33,7 @@ export const ScrubberMarkers = memo(function ScrubberMarkers({
       />
       <Path
         testID="scrubber-ticks"
-        d={buildVerticalLinesPath(visibleTickXs, TICK_TOP, MARKERS_HEIGHT - TICK_WIDTH / 2)}
+        d={buildVerticalLinesPath(visibleTickXs, TICK_TOP, TICK_BOTTOM)}
         stroke={colors.marker}
         strokeWidth={TICK_WIDTH}
         strokeLinecap="round"

@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   timeRow: { flexDirection: 'row', alignItems: 'center', height: TOUCH_TARGET_SIZE },
-  zoomButton: { marginRight: -spacing.md, marginLeft: -spacing.xs },
+  zoomButton: { top: spacing.xs, marginRight: -spacing.md, marginLeft: -spacing.xs },
   waveformArea: { flexShrink: 1, height: 84, overflow: 'hidden' },
   scrubberArea: { height: TOUCH_TARGET_SIZE },
 });

@@ -54,7 +54,7 @@ function SessionSheet({ session }: { session: RecordingSession }): ReactElement 
         <>
           <AnnouncedText role="alert" text="Discard this recording?" variant="control" isCentered />
           <ButtonRow>
-            <Button label="Keep it" tone="neutral" onPress={() => setIsConfirmingDiscard(false)} />
+            <Button label="Cancel" tone="neutral" onPress={() => setIsConfirmingDiscard(false)} />
             <Button
               label="Discard"
               tone="error"

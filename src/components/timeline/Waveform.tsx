@@ -103,7 +103,7 @@ function Pins({ xs, width, height }: Size & { xs: number[] }): ReactElement {
   return (
     <Svg width={width + 2 * margin} height={height} style={[styles.layer, { left: -margin }]}>
       <Path
-        d={buildVerticalLinesPath(pinXs, 0, isCrowded ? MARKER_LANE_HEIGHT : height)}
+        d={buildVerticalLinesPath(pinXs, 0, isCrowded ? BAND_EDGE_HEIGHT : height)}
         stroke={marker}
         strokeWidth={2}
       />

@@ -91,6 +91,7 @@ const useStyles = createStyleHook(colors => ({
     alignSelf: 'stretch',
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     justifyContent: 'center',
     minHeight: 50,
     paddingHorizontal: spacing.sm,

@@ -81,6 +81,6 @@ const styles = StyleSheet.create({
   },
   details: { flex: 1, paddingRight: spacing.xs },
   nameRow: { flexDirection: 'row', gap: spacing.sm },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   progress: { marginTop: 6 },
 });
