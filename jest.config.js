@@ -22,6 +22,17 @@ const sharedProjectOptions = {
   transform: { ...presetTransform, '\\.mjs$': 'babel-jest' },
 };
 
+const appProjectOptions = {
+  ...sharedProjectOptions,
+  fakeTimers: { enableGlobally: true, now: Date.parse('2026-03-10T12:00:00Z') },
+  testEnvironment: '<rootDir>/test/setup/SqliteEnvironment.js',
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNCOMPILED_PACKAGE_PREFIXES.join('|')})`,
+    // Plain JavaScript, and the slowest file to compile.
+    '/react-native/Libraries/Renderer/implementations/',
+  ],
+};
+
 module.exports = {
   // React Native loads components lazily, so with a cold cache the first test also compiles them.
   testTimeout: 60_000,
@@ -29,20 +40,23 @@ module.exports = {
   testSequencer: '<rootDir>/test/setup/WarmUpSequencer.js',
   projects: [
     {
-      ...sharedProjectOptions,
-      displayName: 'app',
-      fakeTimers: { enableGlobally: true, now: Date.parse('2026-03-10T12:00:00Z') },
+      ...appProjectOptions,
+      displayName: 'logic',
+      testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/__tests__/(device|transfer-server)/'],
+      setupFilesAfterEnv: ['<rootDir>/test/setup/failOnConsoleOutput.ts'],
+    },
+    {
+      ...appProjectOptions,
+      displayName: 'react-native',
       preset: '@react-native/jest-preset',
-      testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
-      testPathIgnorePatterns: ['<rootDir>/__tests__/transfer-server/'],
-      testEnvironment: '<rootDir>/test/setup/SqliteEnvironment.js',
+      testMatch: ['<rootDir>/__tests__/**/*.test.tsx', '<rootDir>/__tests__/device/*.test.ts'],
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: ['<rootDir>/test/setup/mockUiLibraries.ts'],
       setupFilesAfterEnv: [
         '<rootDir>/test/setup/failOnConsoleOutput.ts',
         '<rootDir>/test/setup/configureTestingLibrary.ts',
       ],
-      transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGE_PREFIXES.join('|')})`],
     },
     {
       ...sharedProjectOptions,

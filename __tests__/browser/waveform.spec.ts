@@ -103,16 +103,8 @@ test.describe('the number of drawn elements', () => {
     return waveform.or(scrubber).locator('*').count();
   }
 
-  test('does not grow from four minutes to two hours', async ({ page }) => {
+  test('is the same for four minutes and for two hours with 5,000 bookmarks', async ({ page }) => {
     const baselineCount = await countTimelineElements(page, 'sample');
-
-    const elementCount = await countTimelineElements(page, 'long-recording');
-
-    expect(elementCount).toBe(baselineCount);
-  });
-
-  test('does not grow from 150 to 5,000 bookmarks', async ({ page }) => {
-    const baselineCount = await countTimelineElements(page, 'long-recording');
 
     const elementCount = await countTimelineElements(page, '5000-bookmarks');
 

@@ -13,15 +13,12 @@ interface SqliteDatabaseOptions {
   onCommit?: () => Promise<void>;
 }
 
-let databaseCount = 0;
-
 /** SQLite on one file of the in-memory file system of `sqlite3`, which outlives a connection. */
 export function createSqliteDatabase(
   sqlite3: Sqlite3Static,
   { initialBytes, onCommit }: SqliteDatabaseOptions,
 ): SqliteDatabase {
-  databaseCount += 1;
-  const filePath = `/database-${databaseCount}.sqlite`;
+  const filePath = `/database-${crypto.randomUUID()}.sqlite`;
   let connection: Connection | null = null;
   let hasUnreportedCommit = false;
 
