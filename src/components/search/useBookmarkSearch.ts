@@ -9,10 +9,11 @@ import { useThunkResult } from '../useThunkResult';
 
 const INITIAL_LIMIT = 50;
 
-// A new identity whenever stored text may have changed while Library is on screen.
+// Changes with a rename, a deletion or a new transcript, but not with each saved position.
 const selectContentRevision = createSelector(
   [selectLibraryEntries, selectFinishedRunCount],
-  (...inputs) => inputs,
+  (entries, finishedRunCount) =>
+    JSON.stringify([entries.map(entry => entry.audioFile.title), finishedRunCount]),
 );
 
 interface BookmarkSearch {

@@ -1,20 +1,19 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { RootState } from '../../store/types';
 import type { LibraryEntry } from '../library/model';
 import { selectLibraryEntries } from '../library/slice';
 import { listTermPhrases, matchesTitle, parseSearchTerms } from './model';
 import { normalizeSearchText } from './normalizeSearchText';
 
-const selectSearchableEntries = createSelector([selectLibraryEntries], entries =>
-  entries.map(entry => ({ entry, normalizedTitle: normalizeSearchText(entry.audioFile.title) })),
+// Memoized per entry, because saving a position replaces the list but only one of its entries.
+const getNormalizedTitle = weakMapMemoize((entry: LibraryEntry) =>
+  normalizeSearchText(entry.audioFile.title),
 );
 
 export const selectEntriesMatchingTitle = createSelector(
-  [selectSearchableEntries, (_state: RootState, query: string) => query],
-  (searchableEntries, query): LibraryEntry[] => {
+  [selectLibraryEntries, (_state: RootState, query: string) => query],
+  (entries, query): LibraryEntry[] => {
     const termPhrases = parseSearchTerms(query).map(listTermPhrases);
-    return searchableEntries
-      .filter(({ normalizedTitle }) => matchesTitle(normalizedTitle, termPhrases))
-      .map(({ entry }) => entry);
+    return entries.filter(entry => matchesTitle(getNormalizedTitle(entry), termPhrases));
   },
 );
