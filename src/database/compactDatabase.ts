@@ -1,8 +1,11 @@
 import type { SqlExecutor } from '../services/Database';
 
+export const REBUILD_SEARCH_INDEX =
+  "INSERT INTO bookmark_search (bookmark_search) VALUES ('rebuild');";
+
 // One script, so that no deletion lands between VACUUM and the removal of the request.
 const COMPACTION_SCRIPT = `
-  INSERT INTO bookmark_search (bookmark_search) VALUES ('rebuild');
+  ${REBUILD_SEARCH_INDEX}
   VACUUM;
   DELETE FROM compaction_request;
 `;

@@ -3,6 +3,7 @@ import type { AppThunk, ThunkServices } from '../../store/types';
 import { finalizeBookmarkDeletion } from '../bookmarks/deletionThunks';
 import { selectUnsavedBookmarks } from '../bookmarks/slice';
 import { saveEditedBookmarks } from '../bookmarks/thunks';
+import { ZIP_MIME_TYPE } from '../export/model';
 import { shareExportedFile } from '../export/thunks';
 import { noticePosted } from '../notices/slice';
 import { reportFailure } from '../notices/thunks';
@@ -21,8 +22,6 @@ import {
 import { queryLibraryRows } from './repository';
 import { requireFreeSpace } from './requireFreeSpace';
 import { backupTaskChanged, isSavingChanged, selectBackupTask } from './slice';
-
-const ZIP_MIME_TYPE = 'application/zip';
 
 // One fixed directory, so that at most one copy of the whole library is left in the cache.
 function getBackupDirectory(paths: StoragePaths): string {

@@ -4,6 +4,7 @@ import type { AnnotatedBookmark } from '../bookmarks/annotatedBookmarks';
 import { getSnippet } from '../bookmarks/model';
 
 export const BYTE_ORDER_MARK = '\uFEFF';
+export const ZIP_MIME_TYPE = 'application/zip';
 
 export type ExportScope =
   { kind: 'audioFile'; audioFileId: string } | { kind: 'search'; query: string };

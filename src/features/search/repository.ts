@@ -1,3 +1,4 @@
+import { REBUILD_SEARCH_INDEX } from '../../database/compactDatabase';
 import type { SqlExecutor } from '../../services/Database';
 import type { BookmarkFilter } from '../bookmarks/annotatedBookmarks';
 import { listTermPhrases, parseSearchTerms, type Phrase } from './model';
@@ -58,7 +59,7 @@ export async function runWithIndexRebuild<Result>(
   );
   const result = await writeRows();
   await transaction.executeScript(`
-    INSERT INTO bookmark_search (bookmark_search) VALUES ('rebuild');
+    ${REBUILD_SEARCH_INDEX}
     INSERT INTO bookmark_search (bookmark_search, rank) VALUES ('secure-delete', 1);
   `);
   return result;

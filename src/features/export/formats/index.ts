@@ -1,3 +1,4 @@
+import { ZIP_MIME_TYPE } from '../model';
 import { formatAudacityLabels } from './audacity';
 import { formatAuditionMarkers } from './audition';
 import { formatCsv } from './csv';
@@ -8,7 +9,7 @@ import { formatWebVtt } from './webVtt';
 /** `formatText` produces the whole file, or for `zip` the CSV inside it. */
 export const EXPORT_FORMATS = {
   csv: { nameSuffix: '.csv', mimeType: 'text/csv', formatText: formatCsv },
-  zip: { nameSuffix: '.zip', mimeType: 'application/zip', formatText: formatCsv },
+  zip: { nameSuffix: '.zip', mimeType: ZIP_MIME_TYPE, formatText: formatCsv },
   notes: { nameSuffix: '.md', mimeType: 'text/markdown', formatText: formatNotes },
   audacity: {
     nameSuffix: ' (Audacity).txt',
