@@ -12,6 +12,7 @@ import { AnnouncedText } from '../AnnouncedText';
 import { BottomBar } from '../BottomBar';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
+import { useIsLargeText } from '../useIsLargeText';
 
 interface QuickActionBarProps {
   bookmark: Bookmark;
@@ -20,6 +21,7 @@ interface QuickActionBarProps {
 
 export function QuickActionBar({ bookmark, onEdit }: QuickActionBarProps): ReactElement {
   const dispatch = useAppDispatch();
+  const isLargeText = useIsLargeText();
   const quickTitles = useAppSelector(selectQuickTitles);
 
   function toggleTitle(title: string): void {
@@ -31,7 +33,7 @@ export function QuickActionBar({ bookmark, onEdit }: QuickActionBarProps): React
       <View style={styles.actions}>
         <AnnouncedText
           text={`Marked at ${formatTimestamp(bookmark.startMs)}`}
-          variant="control"
+          variant={isLargeText ? 'controlSmall' : 'control'}
           isTabular
           numberOfLines={2}
           style={styles.status}
